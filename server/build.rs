@@ -1,0 +1,5 @@
+fn main() {
+    // `sqlx::migrate!` does not detect a new migration file by itself.
+    println!("cargo:rerun-if-changed=migrations");
+    minijinja_embed::embed_templates!("templates", &[".html", ".txt", ".jinja", ".css"]);
+}
