@@ -85,6 +85,11 @@ impl Config {
         self.database_url.parse().context("DATABASE_URL is not a valid MySQL URL")
     }
 
+    /// Returns the directory of uploads in progress.
+    pub fn get_temporary_directory(&self) -> PathBuf {
+        self.upload_directory.join("tmp")
+    }
+
     /// Returns the absolute URL of `path`, which starts with a slash.
     pub fn build_public_url(&self, path: &str) -> String {
         format!("{}{path}", self.public_url.as_str().trim_end_matches('/'))

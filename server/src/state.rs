@@ -43,6 +43,8 @@ pub struct SharedState {
 /// Validates `config`, connects to the database and applies pending migrations.
 pub async fn create_state(config: Config) -> anyhow::Result<AppState> {
     config.validate()?;
+    std::fs::create_dir_all(config.get_temporary_directory())
+        .context("cannot create UPLOAD_DIRECTORY")?;
     let pool = database::create_pool(config.parse_database_url()?)
         .await
         .context("cannot connect to the database at DATABASE_URL")?;

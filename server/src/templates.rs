@@ -2,7 +2,7 @@
 
 use std::sync::LazyLock;
 
-use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use itertools::Itertools;
 use minijinja::syntax::SyntaxConfig;
 use minijinja::value::Serde;
@@ -62,13 +62,7 @@ fn format_time(state: &State, Serde(instant): Serde<DateTime<Utc>>) -> Result<St
 fn format_period(
     state: &State,
     Serde(starts_at): Serde<DateTime<Utc>>,
-    duration_min: i64,
+    duration_min: i32,
 ) -> Result<String, Error> {
-    let zone = get_event_time_zone(state)?;
-    let ends_at = starts_at + TimeDelta::minutes(duration_min);
-    Ok([starts_at, ends_at]
-        .into_iter()
-        .dedup()
-        .map(|instant| zone.format_time(instant))
-        .join(" – "))
+    Ok(get_event_time_zone(state)?.format_period(starts_at, duration_min))
 }

@@ -70,6 +70,22 @@ impl TimeZone {
     pub fn format_time(&self, instant: DateTime<Utc>) -> String {
         format_time(self.to_wall_clock(instant).time())
     }
+
+    pub fn format_date_time(&self, instant: DateTime<Utc>) -> String {
+        format!("{}, {}", self.format_time(instant), self.format_date(instant))
+    }
+
+    /// Formats the start and, unless `duration_min` is 0, the end.
+    pub fn format_period(&self, starts_at: DateTime<Utc>, duration_min: i32) -> String {
+        let start = self.format_time(starts_at);
+        match duration_min {
+            0 => start,
+            _ => format!(
+                "{start} – {}",
+                self.format_time(starts_at + TimeDelta::minutes(duration_min.into()))
+            ),
+        }
+    }
 }
 
 pub fn format_date(date: NaiveDate) -> String {

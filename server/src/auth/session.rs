@@ -1,4 +1,5 @@
 use axum::extract::FromRequestParts;
+use axum::http::HeaderName;
 use axum::http::request::Parts;
 use axum_extra::headers::authorization::Bearer;
 use axum_extra::headers::{Authorization, HeaderMapExt};
@@ -11,6 +12,7 @@ use crate::state::AppState;
 use crate::time::get_current_time;
 use crate::transaction::{IdempotencyKey, WriteTransaction};
 
+pub const IDEMPOTENCY_KEY_HEADER: HeaderName = HeaderName::from_static("idempotency-key");
 pub const SESSION_IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
 /// Limits how often a read has to write `last_used_at`.
 const SESSION_REFRESH_INTERVAL: TimeDelta = TimeDelta::hours(1);
@@ -49,7 +51,7 @@ impl Credentials {
             ));
         };
 
-        let idempotency_key = parts.headers.get("idempotency-key");
+        let idempotency_key = parts.headers.get(IDEMPOTENCY_KEY_HEADER);
         if idempotency_key
             .is_some_and(|key| key.is_empty() || key.len() > MAX_IDEMPOTENCY_KEY_BYTES)
         {

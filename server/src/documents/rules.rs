@@ -21,6 +21,16 @@ pub enum SubmissionStatus {
 }
 
 impl SubmissionStatus {
+    pub fn get_label(self) -> &'static str {
+        match self {
+            Self::Missing => "Missing",
+            Self::Submitted => "Submitted",
+            Self::Approved => "Approved",
+            Self::Rejected => "Rejected",
+            Self::Expired => "Expired",
+        }
+    }
+
     pub fn needs_upload(self) -> bool {
         matches!(self, Self::Missing | Self::Rejected | Self::Expired)
     }

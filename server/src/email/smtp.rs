@@ -8,6 +8,7 @@ use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 
 use super::render::EmailContent;
 use crate::config::Config;
+use crate::error::{ApiError, ApiResult, ErrorCode};
 
 /// lettre's own timeout covers only the TCP connect.
 const SEND_TIMEOUT: Duration = Duration::from_secs(30);
@@ -21,9 +22,10 @@ pub struct OutgoingEmail {
     pub content: EmailContent,
 }
 
-pub enum DeliveryError {
+#[derive(PartialEq)]
+pub enum Delivery {
+    Accepted,
     RecipientRejected,
-    Transient(String),
 }
 
 #[derive(Clone)]
@@ -40,21 +42,21 @@ impl SmtpClient {
         Ok(Self { transport, sender: config.mail_from.clone() })
     }
 
-    pub async fn send_email(&self, email: OutgoingEmail) -> Result<(), DeliveryError> {
-        let message = self.build_message(email).ok_or(DeliveryError::RecipientRejected)?;
-
-        let result = tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
-            .await
-            .map_err(|_| DeliveryError::Transient(format!("timeout after {SEND_TIMEOUT:?}")))?;
-        let Err(error) = result else {
-            return Ok(());
+    /// An error means that the attempt should be repeated later.
+    pub async fn send_email(&self, email: OutgoingEmail) -> ApiResult<Delivery> {
+        let Some(message) = self.build_message(email) else {
+            return Ok(Delivery::RecipientRejected);
         };
-        match error.status() {
-            Some(code) if MAILBOX_REJECTION_CODES.contains(&code.into()) => {
-                Err(DeliveryError::RecipientRejected)
+
+        let cause = match tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await {
+            Ok(Ok(_)) => return Ok(Delivery::Accepted),
+            Ok(Err(error)) if is_mailbox_rejection(&error) => {
+                return Ok(Delivery::RecipientRejected);
             }
-            _ => Err(DeliveryError::Transient(error.to_string())),
-        }
+            Ok(Err(error)) => error.to_string(),
+            Err(_) => format!("timeout after {SEND_TIMEOUT:?}"),
+        };
+        Err(ApiError::new(ErrorCode::Unavailable, format!("cannot deliver to SMTP_URL: {cause}")))
     }
 
     /// Returns `None` if `email.recipient` cannot be written to a header.
@@ -70,4 +72,8 @@ impl SmtpClient {
         }
         builder.multipart(MultiPart::alternative_plain_html(text_body, html_body)).ok()
     }
+}
+
+fn is_mailbox_rejection(error: &lettre::transport::smtp::Error) -> bool {
+    error.status().is_some_and(|code| MAILBOX_REJECTION_CODES.contains(&code.into()))
 }

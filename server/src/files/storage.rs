@@ -29,11 +29,6 @@ pub fn get_file_path(config: &Config, file_key: Uuid) -> PathBuf {
     config.upload_directory.join(file_key.to_string())
 }
 
-/// Returns the directory of uploads in progress.
-pub fn get_temporary_directory(config: &Config) -> PathBuf {
-    config.upload_directory.join("tmp")
-}
-
 /// Returns the file if `owner` uploaded it. The error names the request field `field`.
 pub async fn load_owned_file(
     connection: &mut MySqlConnection,

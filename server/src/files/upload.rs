@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::download::sanitize_file_stem;
-use super::storage::{FileOwner, StoredFile, get_file_path, get_temporary_directory};
+use super::storage::{FileOwner, StoredFile, get_file_path};
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Created, Multipart};
@@ -99,7 +99,7 @@ async fn write_temporary_file(
     state: &AppState,
     mut field: Field<'_>,
 ) -> ApiResult<(TempPath, usize)> {
-    let (file, path) = NamedTempFile::new_in(get_temporary_directory(&state.config))?.into_parts();
+    let (file, path) = NamedTempFile::new_in(state.config.get_temporary_directory())?.into_parts();
     let mut file = File::from_std(file);
 
     let mut size_bytes = 0;

@@ -80,6 +80,12 @@ impl EventMember {
         FileOwner { user_id: self.user_id, member_id: Some(self.id) }
     }
 
+    pub fn require_user_id(&self) -> ApiResult<Uuid> {
+        self.user_id.ok_or_else(|| {
+            ApiError::new(ErrorCode::Forbidden, format!("member {} has no account", self.id))
+        })
+    }
+
     pub fn require_organizer(&self) -> ApiResult<()> {
         if !self.role.is_organizer() {
             return Err(ApiError::new(
