@@ -20,8 +20,8 @@ use crate::extract::{Json, MAX_JSON_BODY_BYTES};
 use crate::middleware::{add_security_headers, drain_body_on_error, run_to_completion};
 use crate::state::AppState;
 use crate::{
-    accounts, auth, briefs, documents, files, members, messages, openapi, requirements, timeline,
-    workflows,
+    accounts, auth, briefs, documents, exports, files, members, messages, openapi, requirements,
+    timeline, timeline_import, vendor_page, workflows,
 };
 
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(30);
@@ -46,6 +46,7 @@ pub fn create_router(state: &AppState) -> Router {
         .max_age(CORS_MAX_AGE);
 
     Router::from(create_api_router())
+        .merge(vendor_page::create_router())
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches this path"))
         .method_not_allowed_fallback(async || {
             ApiError::new(ErrorCode::MethodNotAllowed, "this path does not support the method")
@@ -81,6 +82,8 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(requirements::create_router())
         .merge(briefs::create_router())
         .merge(messages::create_router())
+        .merge(timeline_import::create_router())
+        .merge(exports::create_router())
         .merge(workflows::create_router())
 }
 

@@ -1,5 +1,7 @@
 //! Socket.IO authentication and the handlers of client events.
 
+use std::sync::{Arc, Weak};
+
 use axum::http::StatusCode;
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
@@ -14,7 +16,7 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::members::EventMember;
 use crate::messages::{Message, NewMessage, send_message};
 use crate::realtime::{Room, join_room, leave_room};
-use crate::state::AppState;
+use crate::state::{AppState, SharedState};
 
 const MAX_PACKET_BYTES: usize = 64 * 1024;
 
@@ -54,7 +56,8 @@ struct SocketContext {
 }
 
 pub fn register_socket_handlers(state: &AppState) {
-    let middleware_state = state.clone();
+    // The state owns this closure, so a strong reference would be a cycle.
+    let middleware_state = Arc::downgrade(state);
     let authenticate = move |socket: SocketRef, handshake: TryData<Handshake>| {
         authenticate_socket(middleware_state.clone(), socket, handshake)
     };
@@ -63,10 +66,11 @@ pub fn register_socket_handlers(state: &AppState) {
 
 /// The client receives the error as the message of `connect_error`.
 async fn authenticate_socket(
-    state: AppState,
+    state: Weak<SharedState>,
     socket: SocketRef,
     TryData(handshake): TryData<Handshake>,
 ) -> Result<(), &'static str> {
+    let state = state.upgrade().ok_or("unavailable")?;
     let credentials = Credentials::from_token(&handshake.map_err(|_| "unauthenticated")?.token);
     let session =
         credentials.clone().authenticate(&state).await.map_err(|error| match error.code {

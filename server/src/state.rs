@@ -13,6 +13,7 @@ use uuid::Uuid;
 
 use crate::config::Config;
 use crate::database;
+use crate::error::{ApiError, ApiResult};
 use crate::rate_limit::RateLimits;
 use crate::realtime::Realtime;
 use crate::secrets::CodeHasher;
@@ -34,10 +35,20 @@ pub struct SharedState {
     pub outbox_signal: Notify,
     /// Maps an event id to a revision and the serialized timeline at that revision.
     pub timeline_cache: Cache<Uuid, (i64, Bytes)>,
-    /// Bounds the concurrency of PDF rendering and spreadsheet parsing.
-    pub conversion_permits: Semaphore,
+    conversion_permits: Semaphore,
     /// The request tasks that a graceful shutdown waits for.
     pub tasks: TaskTracker,
+}
+
+impl SharedState {
+    /// Runs PDF rendering or spreadsheet parsing on a blocking thread, with bounded concurrency.
+    pub async fn run_conversion<Output: Send + 'static>(
+        &self,
+        convert: impl FnOnce() -> ApiResult<Output> + Send + 'static,
+    ) -> ApiResult<Output> {
+        let _permit = self.conversion_permits.acquire().await.map_err(ApiError::internal)?;
+        tokio::task::spawn_blocking(convert).await?
+    }
 }
 
 /// Validates `config`, connects to the database and applies pending migrations.

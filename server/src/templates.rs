@@ -3,11 +3,11 @@
 use std::sync::LazyLock;
 
 use chrono::{DateTime, NaiveDate, Utc};
-use itertools::Itertools;
 use minijinja::syntax::SyntaxConfig;
 use minijinja::value::Serde;
 use minijinja::{AutoEscape, Environment, Error, ErrorKind, State, UndefinedBehavior};
 
+use crate::text::collapse_whitespace;
 use crate::time::{self, TimeZone};
 
 pub static HTML_TEMPLATES: LazyLock<Environment> =
@@ -35,13 +35,6 @@ fn create_environment(auto_escape: AutoEscape) -> Environment<'static> {
     environment.add_filter("collapse_whitespace", |text: &str| collapse_whitespace(text));
     minijinja_embed::load_templates!(&mut environment);
     environment
-}
-
-/// Replaces each run of whitespace and control characters with one space.
-pub fn collapse_whitespace(text: &str) -> String {
-    text.split(|character: char| character.is_whitespace() || character.is_control())
-        .filter(|word| !word.is_empty())
-        .join(" ")
 }
 
 fn get_event_time_zone(state: &State) -> Result<TimeZone, Error> {

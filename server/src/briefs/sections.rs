@@ -4,6 +4,7 @@ use itertools::Itertools;
 use serde::Serialize;
 
 use super::body::{BriefBody, BriefDocument, BriefMoment, BriefRequirement};
+use crate::members::Member;
 use crate::requirements::QuestionKey;
 use crate::time::TimeZone;
 
@@ -48,6 +49,17 @@ pub fn build_sections(body: &BriefBody) -> Vec<BriefSection> {
     .filter(|(_, rows)| !rows.is_empty())
     .map(|(title, rows)| BriefSection { title, rows })
     .collect()
+}
+
+pub fn build_contact_section(body: &BriefBody, members: &[Member]) -> BriefSection {
+    let rows = (members.iter())
+        .filter(|member| body.contact_ids.contains(&member.id) && member.is_accepted_organizer())
+        .cloned()
+        .map(|member| {
+            BriefRow::new(member.display_name, [member.company, member.phone, member.email])
+        })
+        .collect();
+    BriefSection { title: "Contacts", rows }
 }
 
 fn build_arrival_row(body: &BriefBody) -> BriefRow {

@@ -33,6 +33,17 @@ pub struct Submission {
     pub updated_at: DateTime<Utc>,
 }
 
+impl Submission {
+    /// A COI that lapses before the event but is still valid at `now` reads "Renewal due".
+    pub fn get_status_label(&self, event: &Event, now: DateTime<Utc>) -> &'static str {
+        let is_valid_today = self.expires_on > Some(event.time_zone.to_date(now));
+        match self.status {
+            SubmissionStatus::Expired if is_valid_today => "Renewal due",
+            status => status.get_label(),
+        }
+    }
+}
+
 /// Loads the submissions of an event, or only those of `vendor_id`.
 pub async fn load_submissions(
     executor: impl MySqlExecutor<'_>,

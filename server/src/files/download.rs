@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::storage::get_file_path;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
-use crate::templates::collapse_whitespace;
+use crate::text::collapse_whitespace;
 
 pub const STREAM_BUFFER_BYTES: usize = 128 * 1024;
 /// Leaves room for a suffix and an extension within the common limit of 255 bytes.

@@ -23,9 +23,9 @@ pub struct Confirmation {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct MomentConfirmation {
-    id: Uuid,
+    pub id: Uuid,
     /// The start that the vendor saw.
-    starts_at: Instant,
+    pub starts_at: Instant,
 }
 
 #[derive(Deserialize, ToSchema)]
