@@ -1,0 +1,112 @@
+import {StyleSheet} from 'react-native';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import EmptyState from '../../components/EmptyState';
+import Header from '../../components/Header';
+import Icon from '../../components/Icon';
+import IconButton from '../../components/IconButton';
+import {Row} from '../../components/Layout';
+import Screen from '../../components/Screen';
+import {List} from '../../components/ScrollViews';
+import Text from '../../components/Text';
+import {useDevice} from '../../context/DeviceContext';
+import {useEvent} from '../../context/EventContext';
+import {useEventSelector} from '../../hooks/useEventSelector';
+import {selectVendors} from '../../store/membersSlice';
+import {selectAnswers, selectQuestions} from '../../store/requirementsSlice';
+import {tones} from '../../theme';
+import {getQuestionIcon} from '../../utils/questions';
+import {formatAnswer, summarizeQuestion} from './answers';
+
+function describeUnanswered({unansweredVendors}) {
+  return unansweredVendors.length > 0
+    ? `Not answered: ${unansweredVendors.map(vendor => vendor.displayName).join(', ')}`
+    : null;
+}
+
+function formatSummaryText(summary, formatter) {
+  const {label, answerType, total, responses} = summary;
+  return [
+    total === undefined ? label : `${label}: ${total}`,
+    ...responses.map(
+      ({vendor, value}) => `- ${vendor.displayName}: ${formatAnswer(answerType, value, formatter)}`,
+    ),
+    describeUnanswered(summary),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function SummaryCard({summary}) {
+  const {formatter} = useEvent();
+  const unansweredText = describeUnanswered(summary);
+  return (
+    <Card>
+      <Row>
+        <Icon name={getQuestionIcon(summary)} />
+        <Text role="heading" variant="rowTitle" style={styles.label}>
+          {summary.label}
+        </Text>
+        {summary.total !== undefined && (
+          <Text variant="title" tabular>
+            {summary.total}
+          </Text>
+        )}
+      </Row>
+      {summary.responses.map(({vendor, value, hasOverlap}) => (
+        <Row key={vendor.id} wrap>
+          <Text secondary style={styles.label}>
+            {vendor.displayName}
+          </Text>
+          <Text tabular>{formatAnswer(summary.answerType, value, formatter)}</Text>
+          {hasOverlap && <Chip label="Overlap" icon="warning" tone="warning" />}
+        </Row>
+      ))}
+      {unansweredText && (
+        <Text variant="detail" color={tones.warning.color}>
+          {unansweredText}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export default function TotalsScreen() {
+  const {system} = useDevice();
+  const {event, formatter} = useEvent();
+  const vendors = useEventSelector(selectVendors);
+  const answers = useEventSelector(selectAnswers);
+  const summaries = useEventSelector(selectQuestions)
+    .map(question => ({...question, ...summarizeQuestion(question, vendors, answers)}))
+    .filter(summary => summary.responses.length + summary.unansweredVendors.length > 0);
+
+  const shareTotals = () =>
+    system.shareText(
+      [event.name, ...summaries.map(summary => formatSummaryText(summary, formatter))].join('\n\n'),
+    );
+
+  return (
+    <Screen>
+      <Header title="Totals" subtitle="For the venue and the caterer">
+        {summaries.length > 0 && (
+          <IconButton icon="share-outline" label="Share totals" onPress={shareTotals} />
+        )}
+      </Header>
+      <List
+        data={summaries}
+        renderItem={({item}) => <SummaryCard summary={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="calculator-outline"
+            title="Nothing to add up yet"
+            hint="Totals appear once you’ve invited vendors."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {flexGrow: 1},
+});

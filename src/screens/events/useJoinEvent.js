@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+import {useDispatch} from 'react-redux';
+import {acceptInvitation} from '../../services/memberService';
+import {sendRequest} from '../../store/requestActions';
+
+/** Returns a function that redeems an invite code and opens its event. */
+export function useJoinEvent() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+
+  return async function joinEvent(code) {
+    const {id, role, compliance} = await dispatch(
+      sendRequest(acceptInvitation, {code}, ['event', 'invitations']),
+    );
+    const mayOweDocuments =
+      role === 'vendor' && compliance.approvedCount < compliance.requiredCount;
+    const params = {eventId: id, screen: mayOweDocuments ? 'Documents' : 'Timeline'};
+    navigation.reset({index: 1, routes: [{name: 'Events'}, {name: 'EventHome', params}]});
+  };
+}
