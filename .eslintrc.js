@@ -81,6 +81,7 @@ module.exports = {
       },
     },
     {files: ['*.mjs', '__tests__/**'], env: {node: true}},
+    {files: ['__tests__/**', '*.test.jsx'], env: {jest: true}},
     {files: ['dev/preview/**', 'e2e/**'], env: {browser: true}},
   ],
 };

@@ -109,7 +109,7 @@ for (const viewport of VIEWPORTS) {
       await visitScreen(app, 'timeline-import', 'Back', 'Timeline actions', 'Import moments');
       await app.fillField(
         'Or paste a timeline',
-        'SATURDAY\n12:45 – Lunch\n1:30 – Photos\nSpeeches\n11 PM – Last dance\n12:30 AM – Lights out',
+        'AFTERNOON\n12:45 – Lunch\n1:30 – Photos\nSpeeches\n11 PM – Last dance\n12:30 AM – Lights out',
       );
       await app.pressButton('Preview');
       await expect(app.getText('Assumed PM')).toBeVisible();

@@ -10,7 +10,8 @@ import {
 } from './demoEvent.mjs';
 import {createSamplePdf} from './samplePdf.mjs';
 
-const DAYS_AHEAD = 21;
+/** The first Saturday that is at least three weeks away. */
+const DAYS_AHEAD = 27 - new Date(getDate(0)).getUTCDay();
 const APPROVAL = {status: 'approved'};
 
 const getStart = time => getInstant(DAYS_AHEAD, time);

@@ -82,7 +82,15 @@ impl Config {
     }
 
     pub fn parse_database_url(&self) -> anyhow::Result<MySqlConnectOptions> {
-        self.database_url.parse().context("DATABASE_URL is not a valid MySQL URL")
+        let options: MySqlConnectOptions =
+            self.database_url.parse().context("DATABASE_URL is not a valid MySQL URL")?;
+        // SQLx defaults to TLS without verification, which on loopback only adds latency.
+        if is_loopback_host(options.get_host())
+            && matches!(options.get_ssl_mode(), MySqlSslMode::Preferred)
+        {
+            return Ok(options.ssl_mode(MySqlSslMode::Disabled));
+        }
+        Ok(options)
     }
 
     /// Returns the directory of uploads in progress.

@@ -52,5 +52,5 @@ export default memo(Pattern);
 
 const styles = StyleSheet.create({
   pattern: {position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none'},
-  icon: {position: 'absolute', opacity: 0.55},
+  icon: {position: 'absolute', opacity: 0.8},
 });

@@ -21,13 +21,14 @@ export function createHttpClient({apiUrl, token, signal, onUnauthenticated}) {
       return response.data || null;
     },
     ({response, message}) => {
-      if (!response || response.status < 400) {
+      // A response without an error code comes from a proxy, and must not drop a queued write.
+      if (!response?.data?.code) {
         throw createNetworkError(message);
       }
       if (response.status === 401) {
         onUnauthenticated?.();
       }
-      throw new ApiError(response.status, response.data?.code ? response.data : {message});
+      throw new ApiError(response.status, response.data);
     },
   );
   return http;

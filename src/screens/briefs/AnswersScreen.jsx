@@ -4,10 +4,11 @@ import {object, string} from 'yup';
 import Button from '../../components/Button';
 import ChoiceField from '../../components/forms/ChoiceField';
 import DateTimeField from '../../components/forms/DateTimeField';
-import FieldFrame, {FieldPair} from '../../components/forms/FieldFrame';
+import {FieldPair} from '../../components/forms/FieldFrame';
 import FormScreen from '../../components/forms/FormScreen';
 import StepperField from '../../components/forms/StepperField';
 import TextField from '../../components/forms/TextField';
+import Section from '../../components/Section';
 import {useEvent} from '../../context/EventContext';
 import {useEventActions} from '../../hooks/useEventActions';
 import {useEventSelector} from '../../hooks/useEventSelector';
@@ -54,7 +55,7 @@ function TimeRangeField({name, label}) {
   ).time;
 
   return (
-    <FieldFrame label={label} hint="In the event’s local time.">
+    <Section title={`${label} (venue time)`}>
       <FieldPair>
         <DateTimeField name={`${name}.start`} mode="time" label="From" defaultValue={defaultTime} />
         <DateTimeField
@@ -72,7 +73,7 @@ function TimeRangeField({name, label}) {
           onPress={() => setFieldValue(name, EMPTY_RANGE)}
         />
       )}
-    </FieldFrame>
+    </Section>
   );
 }
 

@@ -11,15 +11,15 @@ import {useEventActions} from '../../hooks/useEventActions';
 import {useEventSelector} from '../../hooks/useEventSelector';
 import {selectVendors} from '../../store/membersSlice';
 import {colors, spacing} from '../../theme';
-import {groupBy} from '../../utils/collections';
+import {groupBy, sortBy} from '../../utils/collections';
 import {getSubmissionStatus, isOverdue} from '../../utils/documents';
 import {getMemberCategory} from '../../utils/members';
 import {joinDetails} from '../../utils/text';
 import SubmissionStatus from './SubmissionStatus';
 import {useRequestActions} from './useRequestActions';
 
-const VENDOR_COLUMN_WIDTH = 124;
-const MIN_REQUEST_COLUMN_WIDTH = 118;
+const VENDOR_COLUMN_WIDTH = 116;
+const MIN_REQUEST_COLUMN_WIDTH = 124;
 
 function RequestHeading({request, width}) {
   const {formatter} = useEvent();
@@ -86,7 +86,7 @@ export default function DocumentGrid({requests: allRequests, submissions, isIncl
       submissions.filter(isIncluded).flatMap(({vendorId, requestId}) => [vendorId, requestId]),
     );
   const isVisible = ({id}) => !matchingIds || matchingIds.has(id);
-  const requests = allRequests.filter(isVisible);
+  const requests = sortBy(allRequests.filter(isVisible), request => !request.appliesToAllVendors);
   if (requests.length === 0) {
     return (
       <EmptyState

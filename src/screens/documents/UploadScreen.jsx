@@ -1,4 +1,3 @@
-import {useFormikContext} from 'formik';
 import {useEffect, useState} from 'react';
 import {object, string} from 'yup';
 import DateTimeField from '../../components/forms/DateTimeField';
@@ -24,22 +23,16 @@ const coiSchema = documentSchema.shape({
   expiresOn: string().required('Enter the date the policy expires.'),
 });
 
-/** Offers the vendor's files from other events; one tap submits the form with that file. */
-function ReusableFiles({submission, request}) {
+/** Offers the vendor's files from other events. */
+function ReusableFiles({submission, request, onChoose}) {
   const {event} = useEvent();
   const {sendRequest} = useEventActions();
-  const {setValues, submitForm} = useFormikContext();
   const [files, setFiles] = useState([]);
 
   useEffect(() => {
     // Without a connection, the form works without suggestions.
     sendRequest(fetchReusableFiles).then(setFiles, () => setFiles([]));
   }, [sendRequest]);
-
-  async function submitFile({fileKey, fileName, expiresOn}) {
-    await setValues({file: {fileKey, name: fileName}, expiresOn: expiresOn ?? ''});
-    await submitForm();
-  }
 
   const describeFile = ({eventName, expiresOn}) =>
     joinDetails(
@@ -62,7 +55,7 @@ function ReusableFiles({submission, request}) {
           icon="copy-outline"
           title={file.fileName}
           detail={describeFile(file)}
-          onPress={() => submitFile(file)}
+          onPress={() => onChoose({fileKey: file.fileKey, expiresOn: file.expiresOn})}
         />
       ))}
     </Section>
@@ -74,14 +67,14 @@ function UploadForm({submission, request}) {
   const {enqueueWrites, closeScreen} = useEventActions();
   const isCoi = request.type === 'coi';
 
-  async function submitDocument({file, expiresOn}) {
-    const source = file.fileKey ? {fileKey: file.fileKey} : {file};
+  async function submitDocument({file, fileKey, expiresOn}) {
     await enqueueWrites({
       type: 'submitDocument',
       description: `Upload of ${request.title}`,
       submissionId: submission.id,
       expiresOn: expiresOn || null,
-      ...source,
+      file,
+      fileKey,
     });
     closeScreen();
   }
@@ -94,7 +87,7 @@ function UploadForm({submission, request}) {
       initialValues={{file: null, expiresOn: ''}}
       schema={isCoi ? coiSchema : documentSchema}
       onSubmit={submitDocument}>
-      {({values}) => (
+      {({values, dirty}) => (
         <>
           {submission.status === 'rejected' && (
             <Notice tone="error" text={submission.rejectReason} />
@@ -110,7 +103,9 @@ function UploadForm({submission, request}) {
             />
           )}
           <ExpiryWarning expiresOn={values.expiresOn} />
-          <ReusableFiles submission={submission} request={request} />
+          {!dirty && (
+            <ReusableFiles submission={submission} request={request} onChoose={submitDocument} />
+          )}
         </>
       )}
     </FormScreen>

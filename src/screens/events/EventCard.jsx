@@ -6,19 +6,16 @@ import {Row} from '../../components/Layout';
 import Text from '../../components/Text';
 import {useTimeFormatter} from '../../hooks/useTimeFormatter';
 import {selectAttentionCounts} from '../../store/attentionCounts';
-import {tones} from '../../theme';
 import {EVENT_STATUSES} from '../../utils/events';
 import {ROLES} from '../../utils/members';
-import {formatCount, joinDetails} from '../../utils/text';
 
-function describeOpenTasks({Documents, Timeline, Briefs, Messages}, role) {
-  return joinDetails(
-    Documents &&
-      `${formatCount(Documents, 'document')} to ${role === 'vendor' ? 'upload' : 'review'}`,
-    Timeline && `${formatCount(Timeline, 'moment')} to confirm`,
-    Briefs && `${formatCount(Briefs, 'question')} to answer`,
-    Messages && formatCount(Messages, 'unread message'),
-  );
+function listOpenTasks({Documents, Timeline, Briefs, Messages}, role) {
+  return [
+    {count: Documents, icon: 'document-text', text: role === 'vendor' ? 'to upload' : 'to review'},
+    {count: Timeline, icon: 'time', text: 'to confirm'},
+    {count: Briefs, icon: 'clipboard', text: 'to answer'},
+    {count: Messages, icon: 'chatbubble', text: 'unread'},
+  ].filter(task => task.count > 0);
 }
 
 function getComplianceTone({approvedCount, requiredCount}) {
@@ -35,7 +32,7 @@ export default function EventCard({event, now}) {
 
   const {compliance, status} = event;
   const isOpen = status !== 'cancelled' && now <= Date.parse(event.endsAt);
-  const openTasks = describeOpenTasks(isOpen ? counts : {Messages: counts.Messages}, event.role);
+  const openTasks = listOpenTasks(isOpen ? counts : {Messages: counts.Messages}, event.role);
   return (
     <Card onPress={() => navigation.navigate('EventHome', {eventId: event.id})}>
       <Text variant="dialogTitle" numberOfLines={3}>
@@ -56,10 +53,12 @@ export default function EventCard({event, now}) {
         />
         {event.isPending && <Chip {...PENDING_STATUS} />}
       </Row>
-      {openTasks !== '' && (
-        <Text variant="detail" color={tones.information.color}>
-          {openTasks}
-        </Text>
+      {openTasks.length > 0 && (
+        <Row wrap>
+          {openTasks.map(({count, icon, text}) => (
+            <Chip key={icon} icon={icon} tone="information" label={`${count} ${text}`} />
+          ))}
+        </Row>
       )}
     </Card>
   );

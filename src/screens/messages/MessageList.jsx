@@ -1,14 +1,14 @@
 import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Chip from '../../components/Chip';
 import EmptyState from '../../components/EmptyState';
 import Pattern from '../../components/Pattern';
+import Text from '../../components/Text';
 import {useEvent} from '../../context/EventContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useTimeFormatter} from '../../hooks/useTimeFormatter';
 import {loadOlderMessages} from '../../store/requestActions';
 import {selectIsOffline} from '../../store/runtimeSlice';
-import {colors, spacing} from '../../theme';
+import {colors, radii, spacing} from '../../theme';
 import {BROADCAST_THREAD_KEY} from '../../utils/threads';
 import MessageBubble from './MessageBubble';
 
@@ -31,7 +31,7 @@ export default function MessageList({thread: {key, conversation, messages}}) {
       <View>
         {(!previous || formatDate(previous.sentAt) !== date) && (
           <View style={styles.datePill}>
-            <Chip label={date === formatDate(Date.now()) ? 'Today' : date} />
+            <Text variant="captionBold">{date === formatDate(Date.now()) ? 'Today' : date}</Text>
           </View>
         )}
         <MessageBubble message={message} conversation={conversation} />
@@ -75,5 +75,12 @@ export default function MessageList({thread: {key, conversation, messages}}) {
 const styles = StyleSheet.create({
   container: {flex: 1, marginTop: spacing.xs},
   content: {paddingVertical: spacing.sm, paddingHorizontal: spacing.md},
-  datePill: {alignSelf: 'center', marginVertical: spacing.sm},
+  datePill: {
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.ms,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
 });

@@ -41,8 +41,7 @@ export default function ImportScreen() {
       <TextField
         name="text"
         label="Or paste a timeline"
-        placeholder={'4:30 PM – Ceremony\n5:00 PM – Cocktail hour'}
-        hint="One moment per line, starting with its time."
+        hint="One moment per line, like “4:30 PM – Ceremony”."
         multiline
         autoCorrect={false}
       />

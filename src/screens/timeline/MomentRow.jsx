@@ -15,7 +15,7 @@ import {getMemberCategory} from '../../utils/members';
 import {isTagged, needsConfirmation} from '../../utils/moments';
 import {formatDuration} from '../../utils/timeFormat';
 
-const TIME_COLUMN_WIDTH = 68;
+const TIME_COLUMN_WIDTH = 72;
 const MAX_TIME_FONT_SCALE = 1.5;
 const MAX_VENDOR_CHIP_COUNT = 6;
 
@@ -134,6 +134,7 @@ function MomentRow({moment, isReadOnly, actions, overlapVendorId, overlapTitle})
         {isUnconfirmed && !isReadOnly && (
           <Button
             compact
+            variant="secondary"
             label="Confirm"
             accessibilityLabel={`Confirm ${moment.title}`}
             onPress={() => actions.confirmMoments([moment])}

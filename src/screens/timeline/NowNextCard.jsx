@@ -60,7 +60,7 @@ export default function NowNextCard({current, next, ownNext, now}) {
 
   return (
     <Card style={styles.card}>
-      <Column fill gap="xs">
+      <Column fill>
         {ownNext && (
           <Entry
             caption={`Your next · in ${formatTimeUntil(getStartMs(ownNext))}`}

@@ -19,6 +19,8 @@ import {buildTimelineItems, getLiveState} from './timelineItems';
 import TimelineToolbar from './TimelineToolbar';
 import {useMomentActions} from './useMomentActions';
 
+const STICKY_HEADING_HEIGHT = 40;
+
 function MomentList({moments, markerTime}) {
   const {event, isOrganizer} = useEvent();
   const isReadOnly = useSelector(selectIsOffline);
@@ -67,6 +69,7 @@ function MomentList({moments, markerTime}) {
       ItemSeparatorComponent={null}
       stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'phase' ? [index] : []))}
       initialScrollIndex={initialIndex > 1 ? initialIndex : undefined}
+      initialScrollIndexParams={{viewOffset: -STICKY_HEADING_HEIGHT}}
       ListEmptyComponent={
         <EmptyState
           icon="time-outline"
