@@ -37,10 +37,12 @@ export async function startSmtpListener(port, inbox) {
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     closeTimeout: 1,
-    async onData(stream, session, respond) {
-      const {subject, text, html} = await simpleParser(stream, {skipTextToHtml: true});
-      inbox.emails.push({recipient: session.envelope.rcptTo[0].address, subject, text, html});
-      respond();
+    onData(stream, session, respond) {
+      const recipient = session.envelope.rcptTo[0].address;
+      simpleParser(stream, {skipTextToHtml: true}).then(({subject, text, html}) => {
+        inbox.emails.push({recipient, subject, text, html});
+        respond();
+      }, respond);
     },
   });
   // A killed client resets its connection, which is not a fault of the listener.

@@ -45,10 +45,7 @@ async function removeIfPresent(path) {
 
 export async function compressImage({uri, name}) {
   const compressedUri = await Image.compress(uri, COMPRESSION_OPTIONS);
-  // The library returns the original if compression would enlarge it.
-  if (toPath(compressedUri) !== toPath(uri)) {
-    await removeIfPresent(toPath(uri));
-  }
+  await removeIfPresent(toPath(uri));
   return {uri: compressedUri, name: name.replace(/(\.\w+)?$/, '.jpg'), mime: 'image/jpeg'};
 }
 
