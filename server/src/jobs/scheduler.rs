@@ -1,3 +1,5 @@
+use std::time::Instant;
+
 use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
 use super::cleanup::delete_expired_data;
@@ -35,18 +37,20 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedu
 
 async fn run_hourly_jobs(state: AppState) {
     let now = get_current_time();
-    log_failure("send_document_reminders", send_document_reminders(&state, now).await);
-    log_failure("delete_expired_data", delete_expired_data(&state, now).await);
+    run_job("send_document_reminders", send_document_reminders(&state, now)).await;
+    run_job("delete_expired_data", delete_expired_data(&state, now)).await;
 }
 
 async fn run_minutely_jobs(state: AppState) {
     let now = get_current_time();
-    log_failure("send_timeline_digests", send_timeline_digests(&state, now).await);
-    log_failure("send_unread_message_emails", send_unread_message_emails(&state, now).await);
+    run_job("send_timeline_digests", send_timeline_digests(&state, now)).await;
+    run_job("send_unread_message_emails", send_unread_message_emails(&state, now)).await;
 }
 
-fn log_failure(job_name: &str, result: ApiResult<()>) {
-    if let Err(error) = result {
-        tracing::error!("job {job_name} failed: {error}");
+async fn run_job(job_name: &str, job: impl Future<Output = ApiResult<()>>) {
+    let start = Instant::now();
+    match job.await {
+        Ok(()) => tracing::debug!("job {job_name} finished in {} ms", start.elapsed().as_millis()),
+        Err(error) => tracing::error!("job {job_name} failed: {error}"),
     }
 }
