@@ -18,7 +18,7 @@ function listLayoutFaults(minTargetSize) {
   return [
     ...document.querySelectorAll('#app :is(button, input, textarea, [aria-checked], [role=tab])'),
   ]
-    .filter(element => element.checkVisibility())
+    .filter(element => element.checkVisibility({visibilityProperty: true}))
     .filter(element => {
       const {width, height, left, right} = element.getBoundingClientRect();
       const isClipped =

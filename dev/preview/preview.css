@@ -18,6 +18,11 @@ body {
   min-height: 0;
   overflow: clip;
 }
+/* A covered screen keeps its layout on a phone. Without one, its list would render every row. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 /* A multiline input grows with its text on a phone. */
 #app textarea {
   field-sizing: content;

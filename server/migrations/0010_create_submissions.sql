@@ -15,6 +15,7 @@ CREATE TABLE submissions (
     -- Clusters the rows of one event, which are read together.
     PRIMARY KEY (event_id, id),
     UNIQUE (request_id, vendor_id),
+    INDEX compliance (request_id, status, expires_on),
     FOREIGN KEY (request_id) REFERENCES document_requests (id) ON DELETE CASCADE,
     FOREIGN KEY (vendor_id) REFERENCES members (id),
     FOREIGN KEY (file_key) REFERENCES files (file_key)

@@ -14,6 +14,8 @@ use uuid::Uuid;
 /// The transport closes the connection above this size. It is higher than the 64 KB packet
 /// limit, so that a handler can acknowledge an oversized packet with an error.
 const MAX_TRANSPORT_MESSAGE_BYTES: usize = 256 * 1024;
+/// Allocated for every socket. It grows for a larger message.
+const READ_BUFFER_BYTES: usize = 512;
 /// With the ping timeout, bounds how long a client takes to detect a connection without a route.
 const PING_INTERVAL: Duration = Duration::from_secs(15);
 const PING_TIMEOUT: Duration = Duration::from_secs(15);
@@ -88,6 +90,7 @@ impl Default for Realtime {
             .max_payload(MAX_TRANSPORT_MESSAGE_BYTES as u64)
             .ws_max_message_size(MAX_TRANSPORT_MESSAGE_BYTES)
             .ws_max_frame_size(MAX_TRANSPORT_MESSAGE_BYTES)
+            .ws_read_buffer_size(READ_BUFFER_BYTES)
             .build_layer();
         Self { io, layer }
     }

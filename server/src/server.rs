@@ -17,6 +17,8 @@ use crate::sockets::register_socket_handlers;
 use crate::state::AppState;
 
 const EMAIL_WORKER_COUNT: usize = 3;
+/// Bounds the memory of each upload in progress.
+const MAX_CONNECTION_BUFFER_BYTES: usize = 64 * 1024;
 const FIRST_REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 const CERTIFICATE_RELOAD_INTERVAL: Duration = Duration::from_hours(1);
@@ -40,9 +42,10 @@ pub async fn run_server(
     background_tasks.spawn(shut_down_on_signal(state.clone(), handle.clone(), shutdown_signal));
 
     listener.set_nonblocking(true)?;
-    let server = axum_server::from_tcp(listener)?
+    let mut server = axum_server::from_tcp(listener)?
         .handle(handle)
         .first_request_timeout(FIRST_REQUEST_TIMEOUT);
+    server.http_builder().http1().max_buf_size(MAX_CONNECTION_BUFFER_BYTES);
     let service = create_router(&state).into_make_service_with_connect_info::<SocketAddr>();
     match state.config.tls_certificate_path.clone().zip(state.config.tls_key_path.clone()) {
         Some((certificate_path, key_path)) => {

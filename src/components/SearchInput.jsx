@@ -7,7 +7,7 @@ import {Row} from './Layout';
 export default function SearchInput({label, value, onChangeText}) {
   const palette = usePalette();
   return (
-    <Row style={[styles.pill, {backgroundColor: palette.input}]}>
+    <Row style={[styles.pill, {backgroundColor: palette.chip}]}>
       <Icon name="search" size={20} />
       <TextInput
         aria-label={label}

@@ -1,4 +1,4 @@
-import {sortBy} from './collections';
+import {groupBy, sortBy} from './collections';
 import {MINUTE_MS} from './time';
 
 export const PHASES = {
@@ -31,6 +31,15 @@ export function sortMoments(moments) {
 
 export function isTagged(moment, vendorId) {
   return moment.taggedVendorIds.includes(vendorId);
+}
+
+/** Returns a function from a vendor id to that vendor's moments, after one pass over `moments`. */
+export function createVendorMomentLookup(moments) {
+  const tags = moments.flatMap(moment =>
+    moment.taggedVendorIds.map(vendorId => ({vendorId, moment})),
+  );
+  const tagsByVendor = groupBy(tags, tag => tag.vendorId);
+  return vendorId => (tagsByVendor.get(vendorId) ?? []).map(tag => tag.moment);
 }
 
 export function needsConfirmation(moment, vendorId) {

@@ -46,3 +46,12 @@ test.each([
 ])('the 12-hour clock shows %s as %s', (time, expected) => {
   expect(createTimeFormatter('UTC', false).formatWallClockTime(time)).toBe(expected);
 });
+
+test.each([
+  ['past midnight', '2027-06-13T01:00:00Z', 'Sat, Jun 12, 2027'],
+  ['for several days', '2027-06-14T18:00:00Z', 'Jun 12 – Jun 14, 2027'],
+])('the dates of an event that runs %s', (_, endsAt, expected) => {
+  const event = {startsAt: '2027-06-12T16:00:00Z', endsAt};
+
+  expect(createTimeFormatter('UTC', false).formatEventDates(event)).toBe(expected);
+});

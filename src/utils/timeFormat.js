@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {addMinutes, toDate, toWallClock} from './time';
+import {DAY_MS, addMinutes, toDate, toWallClock} from './time';
 
 export function formatCalendarDate(date) {
   return format(parseISO(date), 'EEE, MMM d, yyyy');
@@ -36,6 +36,14 @@ export function createTimeFormatter(timeZone, uses24HourClock) {
     return isSameDay ? formatTime(instant) : formatDateTime(instant);
   }
 
+  /** An event that only runs past midnight has one date. */
+  function formatEventDates({startsAt, endsAt}) {
+    if (Date.parse(endsAt) - Date.parse(startsAt) <= DAY_MS) {
+      return formatDate(startsAt);
+    }
+    return `${formatShortDate(startsAt)} – ${format(parseISO(toDate(endsAt, timeZone)), 'MMM d, yyyy')}`;
+  }
+
   function formatPeriod({startsAt, durationMin}) {
     const start = formatTime(startsAt);
     return durationMin === 0
@@ -46,6 +54,7 @@ export function createTimeFormatter(timeZone, uses24HourClock) {
   return {
     formatDate,
     formatDateTime,
+    formatEventDates,
     formatPeriod,
     formatRelativeTo,
     formatShortDate,

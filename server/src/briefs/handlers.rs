@@ -112,7 +112,8 @@ pub async fn generate_briefs(
     Json(body): Json<BriefGeneration>,
 ) -> ApiResult<Created<Vec<BriefWithStatus>>> {
     let (mut transaction, event) = organizer.begin_write(&state).await?;
-    let sources = BriefSources::load(transaction.connection(), &event, None).await?;
+    let only_vendor_id = body.vendor_ids.iter().flatten().copied().exactly_one().ok();
+    let sources = BriefSources::load(transaction.connection(), &event, only_vendor_id).await?;
     let vendor_ids = sources.vendors.iter().map(|vendor| vendor.id).collect_vec();
     let chosen_ids = body.vendor_ids.as_ref().unwrap_or(&vendor_ids);
     validate_vendor_ids("vendorIds", chosen_ids, &vendor_ids)?;

@@ -35,12 +35,13 @@ pub async fn list_reusable_files(
     member: EventMember,
 ) -> ApiResult<Json<Vec<ReusableFile>>> {
     let event = load_event(&state.pool, member.event_id).await?;
+    // Without the hints MySQL scans the table, because it misjudges an index of mostly NULLs.
     let files = sqlx::query_as!(
         ReusableFile,
-        "SELECT files.file_key, files.file_name, submissions.expires_on,
+        "SELECT STRAIGHT_JOIN files.file_key, files.file_name, submissions.expires_on,
                 document_requests.document_type, document_requests.title, events.name AS event_name
          FROM files
-         JOIN submissions ON submissions.file_key = files.file_key
+         JOIN submissions FORCE INDEX (file_key) ON submissions.file_key = files.file_key
          JOIN document_requests ON document_requests.id = submissions.request_id
          JOIN events ON events.id = submissions.event_id
          WHERE files.owner_user_id = ? AND events.id <> ? AND submissions.status <> 'rejected'

@@ -14,7 +14,7 @@ use crate::transaction::WriteTransaction;
 
 const UNREAD_DELAY: TimeDelta = TimeDelta::minutes(15);
 const MIN_EMAIL_INTERVAL: TimeDelta = TimeDelta::hours(1);
-const MAX_QUOTED_MESSAGE_COUNT: i64 = 10;
+const MAX_QUOTED_MESSAGE_COUNT: u8 = 10;
 
 #[derive(Serialize)]
 #[serde(rename_all = "camelCase")]
@@ -112,20 +112,34 @@ async fn load_quoted_messages(
     connection: &mut MySqlConnection,
     member_id: Uuid,
 ) -> sqlx::Result<Vec<QuotedMessage>> {
-    let mut messages = sqlx::query_as!(
-        QuotedMessage,
-        "SELECT sender_id, text
+    let conversations = sqlx::query!(
+        "SELECT conversation_id, read_sequence, emailed_sequence
          FROM participants
-         JOIN messages ON messages.conversation_id = participants.conversation_id
-         WHERE member_id = ? AND unnotified_since IS NOT NULL AND sender_id <> member_id
-           AND sequence > GREATEST(read_sequence, emailed_sequence)
-         ORDER BY sent_at DESC, sequence DESC
-         LIMIT ?",
+         WHERE member_id = ? AND unnotified_since IS NOT NULL",
         member_id,
-        MAX_QUOTED_MESSAGE_COUNT,
     )
-    .fetch_all(connection)
+    .fetch_all(&mut *connection)
     .await?;
-    messages.reverse();
-    Ok(messages)
+
+    // A join would read every message of a conversation; this reads only the end of its index.
+    let mut rows = Vec::new();
+    for conversation in conversations {
+        let latest_rows = sqlx::query!(
+            "SELECT sender_id, text, sent_at
+             FROM messages
+             WHERE conversation_id = ? AND sequence > ? AND sender_id <> ?
+             ORDER BY sequence DESC
+             LIMIT ?",
+            conversation.conversation_id,
+            conversation.read_sequence.max(conversation.emailed_sequence),
+            member_id,
+            MAX_QUOTED_MESSAGE_COUNT,
+        );
+        rows.extend(latest_rows.fetch_all(&mut *connection).await?);
+    }
+    Ok((rows.into_iter())
+        .sorted_by_key(|row| row.sent_at)
+        .tail(MAX_QUOTED_MESSAGE_COUNT.into())
+        .map(|row| QuotedMessage { sender_id: row.sender_id, text: row.text })
+        .collect())
 }

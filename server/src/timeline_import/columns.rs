@@ -70,8 +70,7 @@ impl ImportColumn {
 
 /// Returns the index of the first row that names the most fields, and at least two.
 pub fn find_header_index(rows: &[SheetRow], event: &Event) -> Option<usize> {
-    let count_fields =
-        |row: &SheetRow| row.list_filled_cells().filter_map(match_header).unique().count();
+    let count_fields = |row: &SheetRow| count_header_fields(row.list_filled_cells());
     rows.iter()
         .take(SAMPLE_ROW_COUNT)
         .enumerate()
@@ -80,6 +79,11 @@ pub fn find_header_index(rows: &[SheetRow], event: &Event) -> Option<usize> {
         })
         .min_by_key(|(_, row)| std::cmp::Reverse(count_fields(row)))
         .map(|(index, _)| index)
+}
+
+/// Returns the number of distinct fields that `cells` name.
+pub fn count_header_fields<'a>(cells: impl Iterator<Item = &'a str>) -> usize {
+    cells.filter_map(match_header).unique().count()
 }
 
 /// Returns whether `cell` is a time that cannot be a plain number.

@@ -3,6 +3,7 @@
 mod columns;
 mod date_cell;
 mod duration_cell;
+mod free_text;
 mod handler;
 mod preview;
 mod row_reader;

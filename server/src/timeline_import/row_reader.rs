@@ -107,8 +107,10 @@ impl<'a> RowReader<'a> {
         }
 
         // A heading can combine both, as in `Friday, June 11 – Load-in`.
-        let parts =
-            text.split(['–', '—', ':', '(', '|']).flat_map(|part| part.split(" - ")).collect_vec();
+        let parts = (text.split(['–', '—', '(', '|']))
+            .flat_map(|part| part.split(" - "))
+            .flat_map(|part| part.split(": "))
+            .collect_vec();
         let date = parts.iter().rev().find_map(|part| parse_date_cell(part, self.event));
         let phase = parts.iter().find_map(|part| parse_phase(part));
         let is_uppercase = !text.contains(char::is_lowercase);
@@ -130,7 +132,7 @@ impl<'a> RowReader<'a> {
         let time = self.read_time(row)?;
         let duration_min = self.read_duration(row, &time)?;
 
-        let title_text = self.get_text(row, ImportField::Title);
+        let title_text = self.get_text(row, ImportField::Title).replace('\u{A0}', " ");
         let note_text = self.get_text(row, ImportField::Note);
         if title_text.is_empty() {
             return Err(RowError::new(RowErrorCode::MissingTitle, ""));

@@ -71,9 +71,10 @@ async fn end_all_memberships(transaction: &mut WriteTransaction, user: &User) ->
 
 /// Removes the remaining references to the user's files, so that the cleanup job deletes them.
 async fn detach_files(connection: &mut MySqlConnection, user: &User) -> sqlx::Result<()> {
+    // Without the hints MySQL scans the tables, because it misjudges an index of mostly NULLs.
     sqlx::query!(
-        "UPDATE messages
-         JOIN files ON files.file_key = messages.attachment_key
+        "UPDATE files
+         STRAIGHT_JOIN messages FORCE INDEX (attachment_key) ON attachment_key = files.file_key
          SET messages.attachment_key = NULL
          WHERE files.owner_user_id = ?",
         user.id,
@@ -81,8 +82,9 @@ async fn detach_files(connection: &mut MySqlConnection, user: &User) -> sqlx::Re
     .execute(&mut *connection)
     .await?;
     sqlx::query!(
-        "UPDATE document_requests
-         JOIN files ON files.file_key = document_requests.form_file_key
+        "UPDATE files
+         STRAIGHT_JOIN document_requests FORCE INDEX (form_file_key)
+                    ON form_file_key = files.file_key
          SET document_requests.form_file_key = NULL
          WHERE files.owner_user_id = ?",
         user.id,
@@ -93,12 +95,19 @@ async fn detach_files(connection: &mut MySqlConnection, user: &User) -> sqlx::Re
 }
 
 async fn erase_personal_data(connection: &mut MySqlConnection, user: &User) -> sqlx::Result<()> {
+    // Assigns the invitations that nobody accepted to the user, so that they are erased too.
+    sqlx::query!(
+        "UPDATE members SET user_id = ? WHERE invited_email = ? AND user_id IS NULL",
+        user.id,
+        user.email,
+    )
+    .execute(&mut *connection)
+    .await?;
     sqlx::query!(
         "UPDATE members
          SET user_id = NULL, invited_email = NULL, company = NULL, is_account_deleted = TRUE
-         WHERE user_id = ? OR (invited_email = ? AND user_id IS NULL)",
+         WHERE user_id = ?",
         user.id,
-        user.email,
     )
     .execute(&mut *connection)
     .await?;

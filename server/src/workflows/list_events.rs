@@ -105,14 +105,14 @@ async fn query_summaries(
     summaries.sort_by_key(|summary| (summary.event.starts_at, summary.event.id));
 
     let groups_by_event = sqlx::query!(
-        "SELECT submissions.event_id, submissions.status, submissions.expires_on,
+        "SELECT document_requests.event_id, submissions.status, submissions.expires_on,
                 COUNT(*) AS submission_count
          FROM members
-         JOIN submissions ON submissions.event_id = members.event_id
-         JOIN document_requests ON document_requests.id = submissions.request_id
+         JOIN document_requests ON document_requests.event_id = members.event_id
+         JOIN submissions ON submissions.request_id = document_requests.id
          WHERE (members.user_id = ? OR members.id = ?) AND members.invite_state = 'accepted'
            AND document_requests.required
-         GROUP BY submissions.event_id, submissions.status, submissions.expires_on",
+         GROUP BY document_requests.event_id, submissions.status, submissions.expires_on",
         user_id,
         member_id,
     )

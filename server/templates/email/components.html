@@ -11,7 +11,7 @@
 <div style="margin: 0 0 12px; padding: 12px 16px; border-radius: 12px; background: #f4f6fa">
   <strong>{{ title }}</strong>
   {% for detail in details if detail %}
-  <div style="white-space: pre-line">{{ detail }}</div>
+  <div style="margin-top: 6px; font-size: 15px; line-height: 1.35; white-space: pre-line">{{ detail }}</div>
   {% endfor %}
 </div>
 {% endmacro %}

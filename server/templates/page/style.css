@@ -90,6 +90,16 @@ textarea {
     16px system-ui,
     sans-serif;
 }
+::file-selector-button {
+  margin-right: 12px;
+  padding: 8px 12px;
+  border: 1px solid var(--primary);
+  border-radius: 8px;
+  background: white;
+  color: var(--primary);
+  font: inherit;
+  font-weight: 600;
+}
 summary,
 .link {
   padding: 11px 0;

@@ -4,7 +4,7 @@
 
 #for section in data.sections {
   table(
-    columns: (2fr, 3fr),
+    columns: (1fr, 1fr),
     inset: 7pt,
     stroke: (x: none, y: 0.5pt + divider),
     table.header(table.cell(colspan: 2, fill: divider, strong(section.title))),

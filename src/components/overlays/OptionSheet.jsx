@@ -58,6 +58,7 @@ export default function OptionSheet({
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
+        windowSize={5}
         renderItem={renderOption}
         ListEmptyComponent={<Text secondary>{emptyText}</Text>}
       />

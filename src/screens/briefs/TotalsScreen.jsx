@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import EmptyState from '../../components/EmptyState';
@@ -17,6 +19,8 @@ import {selectAnswers, selectQuestions} from '../../store/requirementsSlice';
 import {tones} from '../../theme';
 import {getQuestionIcon} from '../../utils/questions';
 import {formatAnswer, summarizeQuestion} from './answers';
+
+const MIN_COLLAPSED_VENDOR_COUNT = 20;
 
 function describeUnanswered({unansweredVendors}) {
   return unansweredVendors.length > 0
@@ -37,22 +41,11 @@ function formatSummaryText(summary, formatter) {
     .join('\n');
 }
 
-function SummaryCard({summary}) {
+function ResponseList({summary}) {
   const {formatter} = useEvent();
   const unansweredText = describeUnanswered(summary);
   return (
-    <Card>
-      <Row>
-        <Icon name={getQuestionIcon(summary)} />
-        <Text role="heading" variant="rowTitle" style={styles.label}>
-          {summary.label}
-        </Text>
-        {summary.total !== undefined && (
-          <Text variant="title" tabular>
-            {summary.total}
-          </Text>
-        )}
-      </Row>
+    <>
       {summary.responses.map(({vendor, value, hasOverlap}) => (
         <Row key={vendor.id} wrap>
           <Text secondary style={styles.label}>
@@ -66,6 +59,37 @@ function SummaryCard({summary}) {
         <Text variant="detail" color={tones.warning.color}>
           {unansweredText}
         </Text>
+      )}
+    </>
+  );
+}
+
+function SummaryCard({summary}) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const vendorCount = summary.responses.length + summary.unansweredVendors.length;
+  return (
+    <Card>
+      <Row>
+        <Icon name={getQuestionIcon(summary)} />
+        <Text role="heading" variant="rowTitle" style={styles.label}>
+          {summary.label}
+        </Text>
+        {summary.total !== undefined && (
+          <Text variant="title" tabular>
+            {summary.total}
+          </Text>
+        )}
+      </Row>
+      {isExpanded || vendorCount < MIN_COLLAPSED_VENDOR_COUNT ? (
+        <ResponseList summary={summary} />
+      ) : (
+        <Button
+          compact
+          variant="secondary"
+          icon="chevron-down"
+          label={`${summary.responses.length} of ${vendorCount} answered`}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Card>
   );

@@ -27,7 +27,7 @@ function getComplianceTone({approvedCount, requiredCount}) {
 
 export default function EventCard({event, now}) {
   const navigation = useNavigation();
-  const {formatDate} = useTimeFormatter(event.timeZone);
+  const {formatEventDates} = useTimeFormatter(event.timeZone);
   const counts = useSelector(state => selectAttentionCounts(state, event.id));
 
   const {compliance, status} = event;
@@ -43,7 +43,7 @@ export default function EventCard({event, now}) {
           <Chip {...EVENT_STATUSES.active} label="Happening now" />
         )}
         {status !== 'active' && <Chip {...EVENT_STATUSES[status]} />}
-        <Chip icon="calendar-outline" label={formatDate(event.startsAt)} />
+        <Chip icon="calendar-outline" label={formatEventDates(event)} />
         {event.venueName !== '' && <Chip icon="location-outline" label={event.venueName} />}
         <Chip {...ROLES[event.role]} />
         <Chip

@@ -96,7 +96,7 @@ export default function EventHeader() {
   return (
     <Header
       title={event.name}
-      subtitle={joinDetails(formatter.formatDate(event.startsAt), event.venueName)}>
+      subtitle={joinDetails(formatter.formatEventDates(event), event.venueName)}>
       <IconButton
         icon="ellipsis-horizontal"
         label="Event actions"

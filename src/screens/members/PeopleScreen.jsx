@@ -17,6 +17,7 @@ import {selectMoments} from '../../store/timelineSlice';
 import {ARRIVAL_STATUSES, getArrival} from '../../utils/arrivals';
 import {sortBy} from '../../utils/collections';
 import {getMemberCategory} from '../../utils/members';
+import {createVendorMomentLookup} from '../../utils/moments';
 import {formatCount, joinDetails, matchesQuery} from '../../utils/text';
 import MemberStatus, {describeMember} from './MemberStatus';
 
@@ -41,10 +42,13 @@ export default function PeopleScreen() {
   const rows = useMemo(() => {
     const showsArrival = member =>
       event.status === 'active' && (isOrganizer || member.id === event.memberId);
+    const getVendorMoments = createVendorMomentLookup(moments ?? []);
     const unsortedRows = members.map(member => ({
       id: member.id,
       member,
-      arrival: showsArrival(member) ? getArrival(member, moments ?? [], event.timeZone, now) : null,
+      arrival: showsArrival(member)
+        ? getArrival(member, getVendorMoments(member.id), event.timeZone, now)
+        : null,
     }));
     return sortBy(
       unsortedRows,

@@ -57,6 +57,7 @@ export default function MessageList({thread: {key, conversation, messages}}) {
           inverted
           data={newestFirst}
           keyExtractor={message => `${message.senderId}/${message.id}`}
+          windowSize={5}
           renderItem={renderMessage}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,3 @@
-import Avatar from '../../components/Avatar';
 import ContactButtons from '../../components/ContactButtons';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
@@ -9,17 +8,16 @@ import {useEvent} from '../../context/EventContext';
 import {useEventSelector} from '../../hooks/useEventSelector';
 import {selectVendors} from '../../store/membersSlice';
 import {selectMoments} from '../../store/timelineSlice';
-import {getMemberCategory} from '../../utils/members';
-import {needsConfirmation} from '../../utils/moments';
+import {createVendorMomentLookup, needsConfirmation} from '../../utils/moments';
 
 export default function ConfirmationsScreen() {
   const {event} = useEvent();
-  const moments = useEventSelector(selectMoments);
+  const getVendorMoments = createVendorMomentLookup(useEventSelector(selectMoments));
   const rows = useEventSelector(selectVendors)
     .map(vendor => ({
       id: vendor.id,
       vendor,
-      titles: moments
+      titles: getVendorMoments(vendor.id)
         .filter(moment => needsConfirmation(moment, vendor.id))
         .map(moment => moment.title),
     }))
@@ -32,7 +30,6 @@ export default function ConfirmationsScreen() {
         data={rows}
         renderItem={({item: {vendor, titles}}) => (
           <ListRow
-            leading={<Avatar icon={getMemberCategory(vendor).icon} />}
             title={vendor.displayName}
             detail={`${titles.length} to confirm: ${titles.join(', ')}`}
             detailLineCount={4}

@@ -40,7 +40,13 @@ function OrganizerControls({moments, isReadOnly}) {
         onPress={() => openScreen('Confirmations')}
       />
       {!isReadOnly && (
-        <Button compact icon="add" label="Add moment" onPress={() => openScreen('MomentForm')} />
+        <Button
+          compact
+          icon="add"
+          label="Add"
+          accessibilityLabel="Add moment"
+          onPress={() => openScreen('MomentForm')}
+        />
       )}
       <IconButton
         icon="ellipsis-vertical"

@@ -76,6 +76,15 @@ function runsIntoMoment(before, after, fixed) {
   );
 }
 
+/** Returns null if `changes` is empty. */
+function formatWarning(changes, conflict) {
+  const [firstTitle, ...otherTitles] = changes.map(({before}) => before.title);
+  if (otherTitles.length > 0) {
+    return `${firstTitle} and ${otherTitles.length} more now run ${conflict}.`;
+  }
+  return firstTitle ? `${firstTitle} now runs ${conflict}.` : null;
+}
+
 /** Returns the moves that shift the unfixed `includedIds` by `offsetMin`, and their consequences. */
 export function planShift({event, moments, includedIds, offsetMin}) {
   const includedIdSet = new Set(includedIds);
@@ -87,21 +96,23 @@ export function planShift({event, moments, includedIds, offsetMin}) {
     }));
   const eventEnd = Date.parse(event.endsAt);
 
-  const collisions = moments
+  const collisionWarnings = moments
     .filter(moment => moment.isFixed)
-    .flatMap(fixed =>
-      changes
-        .filter(({before, after}) => runsIntoMoment(before, after, fixed))
-        .map(({before}) => `${before.title} now runs into ${fixed.title}.`),
+    .map(fixed =>
+      formatWarning(
+        changes.filter(({before, after}) => runsIntoMoment(before, after, fixed)),
+        `into ${fixed.title}`,
+      ),
     );
-  const overruns = changes
-    .filter(({before, after}) => getEndMs(before) <= eventEnd && getEndMs(after) > eventEnd)
-    .map(({before}) => `${before.title} now runs past the event’s end.`);
+  const overrunWarning = formatWarning(
+    changes.filter(({before, after}) => getEndMs(before) <= eventEnd && getEndMs(after) > eventEnd),
+    'past the event’s end',
+  );
 
   return {
     moves: changes.map(({after}) => ({id: after.id, startsAt: after.startsAt})),
     vendorIds: [...new Set(changes.flatMap(({before}) => before.taggedVendorIds))],
-    warnings: [...collisions, ...overruns],
+    warnings: [...collisionWarnings, overrunWarning].filter(Boolean),
     outOfBoundsMoment: changes.find(({after}) => !isInBounds(after, event))?.before,
   };
 }

@@ -67,6 +67,14 @@ test('a shift warns about a moment that newly passes the event’s end', () => {
   expect(shiftMoments(moments, 5).warnings).toEqual(['Dancing now runs past the event’s end.']);
 });
 
+test('several moments that pass the event’s end share one warning', () => {
+  const moments = ['Dancing', 'Bar', 'Photo booth'].map(title => createMoment(title, '21:00', 60));
+
+  expect(shiftMoments(moments, 5).warnings).toEqual([
+    'Dancing and 2 more now run past the event’s end.',
+  ]);
+});
+
 test('a shift names the moment that would be out of bounds', () => {
   const moments = [createMoment('Dancing', '21:00', 60), createMoment('Strike', '23:00', 60)];
 
