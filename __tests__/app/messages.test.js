@@ -1,6 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {fireEvent, waitFor} from '@testing-library/react-native';
-import {addMember, connectSocket, createEventWithVendor, createPdfFile} from '../support/fixtures';
+import {runQuery} from '../../dev/stack/database.mjs';
+import {
+  addMember,
+  connectSocket,
+  createEventWithVendor,
+  createPdfFile,
+  stack,
+} from '../support/fixtures';
 import {launchApp, openEventTab} from '../support/TestPhone';
 
 async function openThreadWithPlanner(vendor) {
@@ -102,4 +109,27 @@ test('a thread has no gap after more than a page of messages was missed', async 
   fireEvent(phone.UNSAFE_getByProps({inverted: true}), 'endReached');
 
   await waitFor(() => expect(listStoredSequences(phone, eventId)).toEqual(sequences));
+});
+
+test('a message sent after a restore from backup replaces the cached one with its sequence', async () => {
+  const {planner, vendor} = await createEventWithVendor();
+  const {conversationId} = await planner.sendMessage({
+    recipientMemberId: vendor.id,
+    text: 'Dock A',
+  });
+  const phone = await openThreadWithPlanner(vendor);
+  await phone.expectText('Dock A');
+  phone.setAirplaneMode(true);
+  for (const statement of [
+    'DELETE FROM messages WHERE conversation_id = UNHEX(?)',
+    'UPDATE conversations SET last_sequence = 0 WHERE id = UNHEX(?)',
+  ]) {
+    await runQuery(stack.databaseUrl, statement, [conversationId.replaceAll('-', '')]);
+  }
+  await planner.sendMessage({recipientMemberId: vendor.id, text: 'Dock B'});
+
+  phone.setAirplaneMode(false);
+
+  await phone.expectText('Dock B');
+  await phone.expectNoText('Dock A');
 });

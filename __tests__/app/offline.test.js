@@ -10,7 +10,7 @@ import {
   createPdfFile,
   stack,
 } from '../support/fixtures';
-import {launchApp, openEventTab} from '../support/TestPhone';
+import {TestPhone, launchApp, openEventTab} from '../support/TestPhone';
 
 /** Resolves with a vendor's phone that is offline and has a COI upload queued. */
 async function queueUpload() {
@@ -176,4 +176,15 @@ describe('a second user finds nothing of the first', () => {
     await phone.expectText('No events yet');
     await expectNoTraceOf(vendor, phone.device);
   });
+});
+
+test('start-up fetches an event’s data only once', async () => {
+  const {planner, vendor} = await createEventWithVendor();
+  const phone = await TestPhone.create(vendor.account);
+  const filterRequest = jest.spyOn(phone.proxy, 'filterRequest');
+
+  await phone.launchApp().waitForSynchronization();
+
+  const requestLine = `GET /events/${planner.event.id}/members `;
+  expect(filterRequest.mock.calls.filter(([chunk]) => chunk.includes(requestLine))).toHaveLength(1);
 });

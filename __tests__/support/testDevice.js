@@ -61,7 +61,6 @@ function createNotifications() {
     pressNotification: presses.emit,
     subscribeToPresses: presses.subscribe,
     getPermissions: jest.fn(async () => ({
-      isGranted: true,
       isDenied: false,
       allowsExactAlarms: true,
     })),

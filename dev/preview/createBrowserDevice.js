@@ -66,7 +66,7 @@ function createNotifications() {
   }
 
   return {
-    getPermissions: async () => ({isGranted: true, isDenied: false, allowsExactAlarms: true}),
+    getPermissions: async () => ({isDenied: false, allowsExactAlarms: true}),
     requestPermission: async () => {},
     showNotification,
     replaceScheduledNotifications,

@@ -47,7 +47,6 @@ async function toNativeNotification({id, category, title, body, route}) {
 async function getPermissions() {
   const {authorizationStatus, android} = await notifee.getNotificationSettings();
   return {
-    isGranted: authorizationStatus >= AuthorizationStatus.AUTHORIZED,
     isDenied: authorizationStatus === AuthorizationStatus.DENIED,
     allowsExactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
   };

@@ -53,6 +53,10 @@ export const messagesSlice = createEventCacheSlice('messages', {
     }
   },
 
+  clearMessages(state, {payload: {eventId, conversationId}}) {
+    delete state[eventId]?.messagesByConversationId[conversationId];
+  },
+
   /** Adds `message` if it is the next one of a known conversation. */
   addMessage(state, {payload: {message, ownMemberId}}) {
     const conversation = findConversation(state[message.eventId], message.conversationId);
@@ -80,11 +84,8 @@ export const messagesSlice = createEventCacheSlice('messages', {
   },
 });
 
-export const {setConversations, addMessagePage, addMessage, setReadPosition} =
+export const {setConversations, addMessagePage, clearMessages, addMessage, setReadPosition} =
   messagesSlice.actions;
-
-export const selectConversation = (state, eventId, conversationId) =>
-  findConversation(state.messages[eventId], conversationId);
 
 export const selectCachedMessages = (state, eventId, conversationId) =>
   state.messages[eventId]?.messagesByConversationId[conversationId] ?? NO_MESSAGES;

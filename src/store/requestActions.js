@@ -18,7 +18,7 @@ export function sendRequest(request, parameters = {}, resources = []) {
 }
 
 export function synchronizeNow() {
-  return (_, __, {connection}) => connection?.resume();
+  return (_, __, {connection}) => connection?.resumeConnection();
 }
 
 export function openEvent(eventId) {

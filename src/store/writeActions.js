@@ -43,7 +43,7 @@ export function submitWrite(write) {
 export function retryWrite(write) {
   return (dispatch, _, {connection}) => {
     dispatch(updateWrite({id: write.id, hasFailed: false}));
-    return connection.resume();
+    return connection.resumeConnection();
   };
 }
 

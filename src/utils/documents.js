@@ -31,7 +31,7 @@ export function isCoiExpired(expiresOn, event, now) {
 }
 
 /** Returns whether a COI lapses before the event but is still valid at `now`. */
-export function isRenewalDue(submission, event, now) {
+function isRenewalDue(submission, event, now) {
   return submission.status === 'expired' && submission.expiresOn > toDate(now, event.timeZone);
 }
 

@@ -9,7 +9,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use download::*;
 pub use storage::*;
-pub use upload::{FileUploadForm, MAX_MULTIPART_BODY_BYTES, store_upload};
+pub use upload::{MAX_MULTIPART_BODY_BYTES, store_upload};
 
 use crate::state::AppState;
 

@@ -23,10 +23,11 @@ const KNOWN_EXTENSIONS: [&str; 5] = ["pdf", "jpg", "jpeg", "png", "heic"];
 const UNREFERENCED_FILE_RETENTION: TimeDelta = TimeDelta::days(7);
 
 #[derive(ToSchema)]
-pub struct FileUploadForm {
+#[expect(dead_code, reason = "describes the multipart body in the OpenAPI document")]
+struct FileUploadForm {
     /// A PDF, JPEG or PNG of at most 15 MB.
     #[schema(value_type = String, format = Binary)]
-    pub file: Vec<u8>,
+    file: Vec<u8>,
 }
 
 /// Stores a file for a later submission, blank form or attachment.

@@ -17,7 +17,7 @@ export function formatAnswer(answerType, value, formatter) {
 }
 
 /** Returns whether two `HH:mm-HH:mm` ranges overlap. Either may pass midnight. */
-function rangesOverlap(left, right) {
+function areRangesOverlapping(left, right) {
   const containsStart = (range, other) => {
     const [start, end] = range.split('-');
     const [time] = other.split('-');
@@ -51,7 +51,9 @@ export function summarizeQuestion(question, vendors, answers) {
       return {...summary, total: responses.filter(({value}) => value === 'true').length};
     case 'timeRange': {
       const hasOverlap = response =>
-        responses.some(other => other !== response && rangesOverlap(response.value, other.value));
+        responses.some(
+          other => other !== response && areRangesOverlapping(response.value, other.value),
+        );
       const windows = responses.map(response => ({...response, hasOverlap: hasOverlap(response)}));
       return {
         ...summary,

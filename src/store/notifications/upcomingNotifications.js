@@ -12,7 +12,7 @@ const LEAD_TIME_MS = 15 * MINUTE_MS;
 /** Android keeps at most 50 scheduled notifications, and iOS 64. */
 const MAX_SCHEDULED_COUNT = 48;
 
-export function listUpcomingNotifications(state, now, uses24HourClock) {
+function listUpcomingNotifications(state, now, uses24HourClock) {
   if (!selectNotificationPreferences(state).upcoming) {
     return [];
   }

@@ -65,28 +65,32 @@ export function openConnection({store, device, persistence, apiUrl}, token, onUn
   function resumeTraffic() {
     store.dispatch(clearFailures());
     writeProcessor.flushQueue();
-    return synchronizer.synchronize();
+    return synchronizer.synchronizeCache();
   }
 
   /** Reconnects if necessary and synchronizes. Lists load without waiting for the socket. */
-  function resume() {
+  function resumeConnection() {
     if (!socket.isConnected()) {
       socket.reconnect();
     }
     return resumeTraffic();
   }
 
-  function suspend() {
+  function suspendConnection() {
     socket.disconnect();
     markOffline();
   }
 
-  resume();
+  resumeConnection();
   const unsubscribeFunctions = [
     store.subscribe(persistence.scheduleSave),
     observeChanges({store, device, scheduleUpcoming}),
-    device.network.subscribe(isConnected => (isConnected ? resume() : suspend())),
-    device.lifecycle.subscribe(isForeground => (isForeground ? resume() : persistence.saveState())),
+    device.network.subscribe(isConnected =>
+      isConnected ? resumeConnection() : suspendConnection(),
+    ),
+    device.lifecycle.subscribe(isForeground =>
+      isForeground ? resumeConnection() : persistence.saveState(),
+    ),
   ];
 
   function close() {
@@ -94,5 +98,5 @@ export function openConnection({store, device, persistence, apiUrl}, token, onUn
     controller.abort();
   }
 
-  return {token, http, synchronizer, writeProcessor, scheduleUpcoming, resume, close};
+  return {token, http, synchronizer, writeProcessor, scheduleUpcoming, resumeConnection, close};
 }

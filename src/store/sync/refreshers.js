@@ -13,6 +13,7 @@ import {selectConfirmedEvent, setInvitations} from '../eventsSlice';
 import {setMembers} from '../membersSlice';
 import {
   addMessagePage,
+  clearMessages,
   getLastSequence,
   selectCachedMessages,
   setConversations,
@@ -53,16 +54,22 @@ async function refreshTimeline(store, http, eventId) {
 }
 
 async function refreshConversations(store, http, eventId) {
+  const stateBeforeFetch = store.getState();
   const conversations = await fetchConversations(http, {eventId});
   storeEventData(store, setConversations, eventId, conversations);
 
-  for (const {id: conversationId, lastMessage} of conversations.filter(
-    conversation => conversation.lastMessage,
-  )) {
+  for (const {id: conversationId, lastMessage} of conversations) {
+    const lastSequence = lastMessage?.sequence ?? 0;
+    // A server that was restored from a backup reuses sequences that the cache holds.
+    const [lastCached] = selectCachedMessages(stateBeforeFetch, eventId, conversationId).slice(-1);
+    if (lastCached?.sequence >= lastSequence && lastCached.id !== lastMessage?.id) {
+      store.dispatch(clearMessages({eventId, conversationId}));
+    }
+
     const cached = selectCachedMessages(store.getState(), eventId, conversationId);
     const hasLatestPage =
-      getLastSequence(cached) >= lastMessage.sequence &&
-      cached.length >= Math.min(lastMessage.sequence, MESSAGE_PAGE_SIZE);
+      getLastSequence(cached) >= lastSequence &&
+      cached.length >= Math.min(lastSequence, MESSAGE_PAGE_SIZE);
     if (!hasLatestPage) {
       store.dispatch(
         addMessagePage({

@@ -11,7 +11,7 @@ export function createSynchronizer({store, http, socket, signal, onSynchronized}
   const openedEventIds = new Set();
   /** The memberships whose room is joined and whose data is fetched since the last full run. */
   const synchronizedMemberIds = new Set();
-  const retryTimer = createRetryTimer(synchronize, signal);
+  const retryTimer = createRetryTimer(synchronizeCache, signal);
 
   function getRefreshTask(resource, eventId) {
     const key = resource in ACCOUNT_REFRESHERS ? resource : `${resource}/${eventId}`;
@@ -74,11 +74,12 @@ export function createSynchronizer({store, http, socket, signal, onSynchronized}
   });
 
   const fullTask = createSerialTask(async () => {
+    const wasConnected = socket.isConnected();
     await Promise.all(
       Object.keys(ACCOUNT_REFRESHERS).map(resource => getRefreshTask(resource).run()),
     );
-    // Without a socket, the next connect starts another run.
-    if (!socket.isConnected()) {
+    // The socket's next connect starts another run, which fetches the events' data.
+    if (!wasConnected || !socket.isConnected()) {
       return;
     }
     isFullRunRequested = true;
@@ -100,7 +101,7 @@ export function createSynchronizer({store, http, socket, signal, onSynchronized}
   }
 
   /** Serves start-up, reconnection and the return to the foreground. It never rejects. */
-  function synchronize() {
+  function synchronizeCache() {
     return fullTask.run().catch(handleFailure);
   }
 
@@ -114,7 +115,7 @@ export function createSynchronizer({store, http, socket, signal, onSynchronized}
   }
 
   return {
-    synchronize,
+    synchronizeCache,
     openEvent,
     refreshResources,
     refreshInBackground,
