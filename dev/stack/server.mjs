@@ -4,12 +4,12 @@ import {resolve} from 'node:path';
 import {SetupError, environment} from './environment.mjs';
 import {waitUntil} from './network.mjs';
 
-/** Runs Cargo in `server/`. By default the query macros read the committed `.sqlx/` data. */
+/** Runs Cargo in `server/`. */
 export function runCargo(args, variables = {}) {
   const {error, status} = spawnSync('cargo', args, {
     cwd: 'server',
     stdio: 'inherit',
-    env: {...environment, SQLX_OFFLINE: 'true', ...variables},
+    env: {...environment, ...variables},
   });
   if (error) {
     throw new SetupError(`Cannot run cargo (${error.code}): install Rust.`);
