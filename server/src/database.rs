@@ -1,4 +1,7 @@
 //! The connection pool, migrations and multi-row statements.
+//!
+//! Bind an instant that comes from a request with `naive_utc()`. SQLx sends a `DateTime<Utc>` as
+//! `TIMESTAMP`, which MariaDB 10.11 converts to NULL after January 2038.
 
 use std::time::Duration;
 

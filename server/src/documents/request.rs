@@ -146,7 +146,7 @@ pub async fn insert_requests(
                 .push_bind(event_id)
                 .push_bind(request.document_type)
                 .push_bind(&request.title)
-                .push_bind(request.due_at)
+                .push_bind(request.due_at.naive_utc())
                 .push_bind(request.required)
                 .push_bind(request.reminders_on)
                 .push_bind(request.applies_to_all_vendors)
@@ -169,7 +169,7 @@ pub async fn save_request(
              instructions = ?, form_file_key = ?, coi_requirements = ?
          WHERE event_id = ? AND id = ?",
         request.title,
-        request.due_at,
+        request.due_at.naive_utc(),
         request.required,
         request.reminders_on,
         request.applies_to_all_vendors,

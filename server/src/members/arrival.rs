@@ -35,7 +35,7 @@ pub async fn set_arrival(
     member.arrived_at = body.arrived_at.map(Into::into);
     sqlx::query!(
         "UPDATE members SET arrived_at = ? WHERE event_id = ? AND id = ?",
-        member.arrived_at,
+        member.arrived_at.map(|instant| instant.naive_utc()),
         event_id,
         member_id
     )

@@ -88,7 +88,7 @@ pub async fn save_moments(
             .push_bind(moment.id)
             .push_bind(event.id)
             .push_bind(moment.content.phase)
-            .push_bind(moment.content.starts_at)
+            .push_bind(moment.content.starts_at.naive_utc())
             .push_bind(moment.content.duration_min)
             .push_bind(&moment.content.title)
             .push_bind(&moment.content.note)
@@ -96,7 +96,7 @@ pub async fn save_moments(
             .push_bind(moment.content.is_fixed)
             .push_bind(Json(&moment.content.tagged_vendor_ids))
             .push_bind(Json(&moment.content.confirmed_vendor_ids))
-            .push_bind(moment.previous_starts_at)
+            .push_bind(moment.previous_starts_at.map(|instant| instant.naive_utc()))
             .push_bind(moment.updated_at)
             .push_bind(moment.updated_by);
     })

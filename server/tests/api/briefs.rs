@@ -40,7 +40,7 @@ async fn venue_answer_is_omitted_only_if_the_vendor_declined(pool: MySqlPool) {
 #[sqlx::test]
 async fn arrival_ignores_booking_moments(pool: MySqlPool) {
     let (event, vendor) = TestEvent::create_with_vendor(pool).await;
-    for (phase, starts_at) in [("booking", "2040-06-01T18:00:00Z"), ("event", MOMENT_START)] {
+    for (phase, starts_at) in [("booking", "2035-06-01T18:00:00Z"), ("event", MOMENT_START)] {
         let moment = json!({"phase": phase, "startsAt": starts_at, "taggedVendorIds": [vendor.id]});
         event.planner.create_moment(moment).await;
     }

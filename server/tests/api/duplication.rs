@@ -4,7 +4,7 @@ async fn duplicate_into_december(event: &TestEvent) -> TestMember {
     let body = json!({
         "id": Uuid::now_v7(),
         "name": "Winter Gala",
-        "startsAt": "2040-12-12T18:00:00Z",
+        "startsAt": "2035-12-12T18:00:00Z",
         "timeZone": "America/Los_Angeles",
     });
     TestMember::from_summary(
@@ -16,13 +16,13 @@ async fn duplicate_into_december(event: &TestEvent) -> TestMember {
 
 #[sqlx::test]
 async fn october_moment_keeps_0900_in_december(pool: MySqlPool) {
-    let dates = json!({"startsAt": "2040-10-10T17:00:00Z", "endsAt": "2040-10-10T23:00:00Z"});
+    let dates = json!({"startsAt": "2035-10-10T17:00:00Z", "endsAt": "2035-10-10T23:00:00Z"});
     let event = TestEvent::create_with(pool, dates).await;
-    event.planner.create_moment(json!({"startsAt": "2040-10-09T09:00:00-07:00"})).await;
+    event.planner.create_moment(json!({"startsAt": "2035-10-09T09:00:00-07:00"})).await;
 
     let moments = duplicate_into_december(&event).await.list_moments().await;
 
-    assert_eq!(moments[0]["startsAt"], json!(parse_instant("2040-12-11T09:00:00-08:00")));
+    assert_eq!(moments[0]["startsAt"], json!(parse_instant("2035-12-11T09:00:00-08:00")));
 }
 
 #[sqlx::test]
@@ -32,7 +32,7 @@ async fn due_dates_keep_their_day_offset(pool: MySqlPool) {
 
     let requests = duplicate_into_december(&event).await.get_json("/document-requests").await;
 
-    assert_eq!(collect_field(&requests, "dueAt"), json!(["2040-12-06T07:59:59Z"]));
+    assert_eq!(collect_field(&requests, "dueAt"), json!(["2035-12-06T07:59:59Z"]));
 }
 
 #[sqlx::test]

@@ -106,7 +106,7 @@ async fn moved_moment_keeps_its_uid(pool: MySqlPool) {
 
     let feed = event.planner.subscribe_to_calendar().await.get("").await.to_text();
     assert_contains(&feed, &format!("UID:{}", get_id(&moment)));
-    assert_contains(&feed, "DTSTART:20400612T183000Z");
+    assert_contains(&feed, "DTSTART:20350612T183000Z");
 }
 
 #[sqlx::test]

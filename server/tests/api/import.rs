@@ -21,7 +21,7 @@ async fn preview_reads_moments_and_saves_nothing(pool: MySqlPool) {
 
     let moments = import_moments(&event, CLEAN_CSV).await;
 
-    assert_eq!(collect_field(&moments, "startsAt"), json!([MOMENT_START, "2040-06-12T20:30:00Z"]));
+    assert_eq!(collect_field(&moments, "startsAt"), json!([MOMENT_START, "2035-06-12T20:30:00Z"]));
     assert_eq!(collect_field(&moments, "durationMin"), json!([30, 60]));
     assert_eq!(collect_field(&moments, "title"), json!(["Cérémonie à l’église", "Déjeuner, café"]));
     assert_eq!(event.planner.list_moments().await, json!([]));
@@ -129,7 +129,7 @@ async fn weekday_column_applies_until_the_next_weekday(pool: MySqlPool) {
 
     assert_eq!(
         collect_field(&moments, "startsAt"),
-        json!(["2040-06-11T16:00:00Z", "2040-06-11T17:00:00Z", MOMENT_START])
+        json!(["2035-06-11T16:00:00Z", "2035-06-11T17:00:00Z", MOMENT_START])
     );
 }
 
@@ -178,8 +178,8 @@ async fn exported_csv_imports_as_the_same_moments(pool: MySqlPool) {
     let (event, vendor) = TestEvent::create_with_vendor(pool).await;
     for overrides in [
         json!({"title": "=1+1", "note": "Line 1\n\"Line\", 2", "taggedVendorIds": [vendor.id]}),
-        json!({"phase": "booking", "startsAt": "2040-06-01T17:00:00Z", "durationMin": 1440}),
-        json!({"phase": "load_out", "startsAt": "2040-06-12T08:30:00Z", "isFixed": true}),
+        json!({"phase": "booking", "startsAt": "2035-06-01T17:00:00Z", "durationMin": 1440}),
+        json!({"phase": "load_out", "startsAt": "2035-06-12T08:30:00Z", "isFixed": true}),
     ] {
         event.planner.create_moment(overrides).await;
     }

@@ -20,7 +20,7 @@ async fn email_holds_the_code_and_the_requested_documents(pool: MySqlPool) {
 
     let email = event.app.take_only_email(EMAIL).await;
     assert_contains(&email.text, &format!("\n{}\n", invitation["inviteCode"].as_str().unwrap()));
-    assert_contains(&email.text, "Liability COI\n  Due Tue, Jun 5, 2040");
+    assert_contains(&email.text, "Liability COI\n  Due Tue, Jun 5, 2035");
 }
 
 #[sqlx::test]

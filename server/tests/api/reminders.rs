@@ -3,7 +3,7 @@ use muster_server::jobs::send_document_reminders;
 use crate::support::*;
 
 /// 09:00 local time, three days before the due date.
-const REMINDER_TIME: &str = "2040-06-02T16:00:00Z";
+const REMINDER_TIME: &str = "2035-06-02T16:00:00Z";
 
 async fn create_missing_document(pool: MySqlPool, overrides: Value) -> (TestEvent, TestMember) {
     let (event, vendor) = TestEvent::create_with_vendor(pool).await;
@@ -36,7 +36,7 @@ async fn email_states_the_due_date_in_the_event_zone(pool: MySqlPool) {
 
     assert_contains(
         &event.app.take_only_email(&vendor.email).await.text,
-        "Liability COI\n  Due Tue, Jun 5, 2040",
+        "Liability COI\n  Due Tue, Jun 5, 2035",
     );
 }
 
@@ -45,7 +45,7 @@ async fn concurrent_and_repeated_runs_send_one_reminder_a_day(pool: MySqlPool) {
     let (event, vendor) = create_missing_document(pool, json!({})).await;
 
     tokio::join!(run_job(&event, REMINDER_TIME), run_job(&event, REMINDER_TIME));
-    run_job(&event, "2040-06-03T06:00:00Z").await;
+    run_job(&event, "2035-06-03T06:00:00Z").await;
 
     assert_eq!(list_reminder_kinds(&event, &vendor).await, json!(["auto"]));
 }
@@ -54,7 +54,7 @@ async fn concurrent_and_repeated_runs_send_one_reminder_a_day(pool: MySqlPool) {
 async fn first_reminder_is_sent_7_days_before_the_due_date(pool: MySqlPool) {
     let (event, vendor) = create_missing_document(pool, json!({})).await;
 
-    run_job(&event, "2040-05-29T16:00:00Z").await;
+    run_job(&event, "2035-05-29T16:00:00Z").await;
 
     assert_eq!(list_reminder_kinds(&event, &vendor).await, json!(["auto"]));
 }
@@ -119,10 +119,10 @@ async fn event_without_organizers_sends_none(pool: MySqlPool) {
 #[sqlx::test]
 async fn renewal_email_is_sent_once_on_the_expiry_date(pool: MySqlPool) {
     let (event, vendor) = TestEvent::create_with_vendor(pool).await;
-    event.create_approved_coi(&vendor, "2040-03-01").await;
+    event.create_approved_coi(&vendor, "2035-03-01").await;
     event.app.take_emails(&vendor.email).await;
 
-    for (date, expected_count) in [("2040-02-29", 0), ("2040-03-01", 1), ("2040-03-02", 0)] {
+    for (date, expected_count) in [("2035-02-28", 0), ("2035-03-01", 1), ("2035-03-02", 0)] {
         run_job(&event, &format!("{date}T18:00:00Z")).await;
 
         assert_eq!(event.app.take_emails(&vendor.email).await.len(), expected_count, "{date}");
@@ -145,7 +145,7 @@ async fn manual_reminder_is_limited_to_one_in_12_hours(pool: MySqlPool) {
 #[sqlx::test]
 async fn expired_coi_accepts_a_manual_reminder(pool: MySqlPool) {
     let (event, vendor) = TestEvent::create_with_vendor(pool).await;
-    event.create_approved_coi(&vendor, "2040-03-01").await;
+    event.create_approved_coi(&vendor, "2035-03-01").await;
 
     remind_vendor(&event, &vendor).await.expect_success();
 

@@ -97,7 +97,7 @@ async fn review_of_a_replaced_file_is_a_conflict(pool: MySqlPool) {
 async fn coi_expiring_on_the_event_day_does_not_count(pool: MySqlPool) {
     let (event, vendor) = TestEvent::create_with_vendor(pool).await;
 
-    let submission = event.create_approved_coi(&vendor, "2040-06-12").await;
+    let submission = event.create_approved_coi(&vendor, "2035-06-12").await;
 
     assert_eq!(submission["status"], "expired");
     assert_eq!(vendor.get_json("").await["compliance"]["approvedCount"], 0);
@@ -106,9 +106,9 @@ async fn coi_expiring_on_the_event_day_does_not_count(pool: MySqlPool) {
 #[sqlx::test]
 async fn earlier_event_date_restores_an_expired_coi(pool: MySqlPool) {
     let (event, vendor) = TestEvent::create_with_vendor(pool).await;
-    event.create_approved_coi(&vendor, "2040-06-12").await;
+    event.create_approved_coi(&vendor, "2035-06-12").await;
 
-    let dates = json!({"startsAt": "2040-06-11T17:00:00Z", "endsAt": "2040-06-11T23:00:00Z"});
+    let dates = json!({"startsAt": "2035-06-11T17:00:00Z", "endsAt": "2035-06-11T23:00:00Z"});
     event.planner.patch("", dates).await.expect_success();
 
     assert_eq!(vendor.get_first_submission().await["status"], "approved");

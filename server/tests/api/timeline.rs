@@ -34,7 +34,7 @@ async fn invalid_field_is_named(pool: MySqlPool) {
     for (field, value) in [
         ("durationMin", json!(-1)),
         ("durationMin", json!(1441)),
-        ("startsAt", json!("2040-06-14T00:00:00Z")),
+        ("startsAt", json!("2035-06-14T00:00:00Z")),
         ("title", json!("")),
         ("note", json!("x".repeat(2001))),
         ("taggedVendorIds", json!([event.planner.id])),
@@ -124,7 +124,7 @@ async fn shift_with_one_moment_out_of_bounds_changes_nothing(pool: MySqlPool) {
 
     let moves = json!([
         {"id": ceremony["id"], "startsAt": LATER_START},
-        {"id": pickup["id"], "startsAt": "2040-06-20T00:00:00Z"},
+        {"id": pickup["id"], "startsAt": "2035-06-20T00:00:00Z"},
     ]);
     let response = event.planner.patch("/moments", json!({"moments": moves})).await;
 

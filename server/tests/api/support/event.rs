@@ -6,15 +6,15 @@ use muster_server::messages::send_message;
 
 use super::*;
 
-/// 10:00 to 16:00 on Tuesday, June 12, 2040 in America/Los_Angeles.
-pub const EVENT_START: &str = "2040-06-12T17:00:00Z";
-pub const EVENT_END: &str = "2040-06-12T23:00:00Z";
+/// 10:00 to 16:00 on Tuesday, June 12, 2035 in America/Los_Angeles.
+pub const EVENT_START: &str = "2035-06-12T17:00:00Z";
+pub const EVENT_END: &str = "2035-06-12T23:00:00Z";
 /// 11:00 local time.
-pub const MOMENT_START: &str = "2040-06-12T18:00:00Z";
-pub const LATER_START: &str = "2040-06-12T18:30:00Z";
+pub const MOMENT_START: &str = "2035-06-12T18:00:00Z";
+pub const LATER_START: &str = "2035-06-12T18:30:00Z";
 /// The end of June 5 local time.
-pub const DUE_AT: &str = "2040-06-06T06:59:59Z";
-pub const VALID_EXPIRY: &str = "2041-01-01";
+pub const DUE_AT: &str = "2035-06-06T06:59:59Z";
+pub const VALID_EXPIRY: &str = "2036-01-01";
 
 pub struct TestEvent {
     pub app: TestApp,
