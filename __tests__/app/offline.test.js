@@ -188,3 +188,18 @@ test('start-up fetches an event’s data only once', async () => {
   const requestLine = `GET /events/${planner.event.id}/members `;
   expect(filterRequest.mock.calls.filter(([chunk]) => chunk.includes(requestLine))).toHaveLength(1);
 });
+
+test('a connected socket alone does not count as a synchronization', async () => {
+  const {planner, vendor} = await createEventWithVendor();
+  const phone = await TestPhone.create(vendor.account);
+  phone.proxy.filterRequest = jest.fn(chunk =>
+    chunk.includes(`GET /events/${planner.event.id}/`) ? 'drop' : 'forward',
+  );
+  phone.launchApp();
+  await waitFor(() => expect(phone.proxy.filterRequest).toHaveReturnedWith('drop'));
+
+  phone.setAirplaneMode(true);
+
+  await phone.expectText(/^Offline/);
+  expect(phone.queryByText(/last synced/)).toBeNull();
+});

@@ -45,6 +45,7 @@ export const {
 } = runtimeSlice.actions;
 
 export const selectIsOffline = state => state.runtime.connectionStatus === 'offline';
+export const selectIsSynchronized = state => state.runtime.connectionStatus === 'online';
 export const selectActiveRoute = state => state.runtime.activeRoute;
 export const selectUploadProgress = (state, writeId) =>
   state.runtime.uploadProgressByWriteId[writeId] ?? 0;

@@ -4,7 +4,7 @@ import {createSocketClient} from '../../services/socketClient';
 import {setLastSyncedAt} from '../eventsSlice';
 import {observeChanges} from '../notifications/changeObserver';
 import {createUpcomingScheduler} from '../notifications/upcomingNotifications';
-import {selectIsOffline, setConnectionStatus} from '../runtimeSlice';
+import {selectIsSynchronized, setConnectionStatus} from '../runtimeSlice';
 import {clearFailures} from '../writeQueueSlice';
 import {applyNewMessage, applyReadPosition, applyTimelineChange} from './liveUpdates';
 import {createSynchronizer} from './synchronizer';
@@ -38,7 +38,7 @@ export function openConnection({store, device, persistence, apiUrl}, token, onUn
     onConnect: resumeTraffic,
     onDisconnect: markOffline,
     onHeartbeat() {
-      if (!selectIsOffline(store.getState())) {
+      if (selectIsSynchronized(store.getState())) {
         store.dispatch(setLastSyncedAt(new Date().toISOString()));
       }
     },
