@@ -41,7 +41,7 @@ pub struct SharedState {
 }
 
 impl SharedState {
-    /// Runs PDF rendering or spreadsheet parsing on a blocking thread, with bounded concurrency.
+    /// Runs PDF, spreadsheet or image processing on a blocking thread, with bounded concurrency.
     pub async fn run_conversion<Output: Send + 'static>(
         &self,
         convert: impl FnOnce() -> ApiResult<Output> + Send + 'static,

@@ -1,6 +1,7 @@
 //! Uploaded files: storage on disk, ownership and download responses.
 
 mod download;
+mod photo_location;
 mod storage;
 mod upload;
 

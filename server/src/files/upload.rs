@@ -8,6 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::download::sanitize_file_stem;
+use super::photo_location::remove_photo_location;
 use super::storage::{FileOwner, StoredFile, get_file_path};
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -55,7 +56,7 @@ pub async fn store_upload(
     field: Field<'_>,
 ) -> ApiResult<StoredFile> {
     let client_file_name = field.file_name().unwrap_or_default().to_owned();
-    let (temporary_path, size_bytes) = write_temporary_file(state, field).await?;
+    let temporary_path = write_temporary_file(state, field).await?;
 
     let file_type = infer::get_from_path(&temporary_path)?
         .filter(|file_type| ACCEPTED_MIME_TYPES.contains(&file_type.mime_type()))
@@ -66,11 +67,15 @@ pub async fn store_upload(
                 "content is not PDF, JPEG or PNG",
             )
         })?;
+    if file_type.matcher_type() == infer::MatcherType::Image {
+        let path = temporary_path.to_path_buf();
+        state.run_conversion(move || remove_photo_location(&path)).await?;
+    }
     let file = StoredFile {
         file_key: Uuid::new_v4(),
         file_name: normalize_file_name(&client_file_name, file_type.extension()),
         mime: file_type.mime_type().to_owned(),
-        size_bytes: size_bytes as i32,
+        size_bytes: temporary_path.metadata()?.len() as i32,
     };
 
     // The row precedes the rename, so that a crash leaves no file unknown to the cleanup job.
@@ -96,10 +101,7 @@ pub async fn store_upload(
     Ok(file)
 }
 
-async fn write_temporary_file(
-    state: &AppState,
-    mut field: Field<'_>,
-) -> ApiResult<(TempPath, usize)> {
+async fn write_temporary_file(state: &AppState, mut field: Field<'_>) -> ApiResult<TempPath> {
     let (file, path) = NamedTempFile::new_in(state.config.get_temporary_directory())?.into_parts();
     let mut file = File::from_std(file);
 
@@ -116,7 +118,7 @@ async fn write_temporary_file(
     file.flush().await?;
     file.sync_all().await?;
 
-    Ok((path, size_bytes))
+    Ok(path)
 }
 
 /// Returns a safe file name that ends with `extension`, the extension of the detected type.

@@ -152,7 +152,10 @@ async fn instants_after_2038_are_stored(pool: MySqlPool) {
         planner.create_moment(json!({"startsAt": start, "taggedVendorIds": [vendor.id]})).await;
     planner.update_moment(&moment, json!({"startsAt": end})).await;
     planner.create_request(json!({"dueAt": start})).await;
-    planner.put(&format!("/members/{}/arrival", planner.id), json!({"arrivedAt": start})).await;
+    planner
+        .put(&format!("/members/{}/arrival", planner.id), json!({"arrivedAt": start}))
+        .await
+        .expect_success();
 
     assert_eq!(planner.get_json("").await["endsAt"], end);
     assert_eq!(planner.list_moments().await[0]["previousStartsAt"], start);

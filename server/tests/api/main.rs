@@ -14,6 +14,7 @@ mod invitations;
 mod limits;
 mod members;
 mod messages;
+mod photos;
 mod reminders;
 mod requirements;
 mod sign_in;
