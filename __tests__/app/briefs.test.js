@@ -70,3 +70,20 @@ test('"No" and a time range are saved, and untouched questions stay unanswered',
     expect(await vendor.get('/answers')).toMatchObject([{value: 'false'}, {value: '13:00-14:30'}]),
   );
 });
+
+test('with 20 vendors, a button toggles the answers behind a total', async () => {
+  const {planner, vendor} = await createEventWithVendor();
+  for (let index = 1; index < 20; index++) {
+    await planner.create('/members', {email: `vendor${index}@example.com`, role: 'vendor'});
+  }
+  const [question] = await vendor.get('/questions');
+  await vendor.put(`/questions/${question.id}/answer`, {value: '2'});
+  const phone = await openEventTab(planner, 'Briefs');
+  await phone.pressButtons('Totals');
+
+  await phone.pressButtons('1 of 20 answered');
+  await phone.expectText(/^Not answered:/);
+
+  await phone.pressButtons('1 of 20 answered');
+  await phone.expectNoText(/^Not answered:/);
+});

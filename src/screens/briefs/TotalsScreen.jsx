@@ -17,6 +17,7 @@ import {useEventSelector} from '../../hooks/useEventSelector';
 import {selectVendors} from '../../store/membersSlice';
 import {selectAnswers, selectQuestions} from '../../store/requirementsSlice';
 import {tones} from '../../theme';
+import {toggleValue} from '../../utils/collections';
 import {getQuestionIcon} from '../../utils/questions';
 import {formatAnswer, summarizeQuestion} from './answers';
 
@@ -64,9 +65,9 @@ function ResponseList({summary}) {
   );
 }
 
-function SummaryCard({summary}) {
-  const [isExpanded, setIsExpanded] = useState(false);
+function SummaryCard({summary, isExpanded, onToggle}) {
   const vendorCount = summary.responses.length + summary.unansweredVendors.length;
+  const isCollapsible = vendorCount >= MIN_COLLAPSED_VENDOR_COUNT;
   return (
     <Card>
       <Row>
@@ -80,17 +81,17 @@ function SummaryCard({summary}) {
           </Text>
         )}
       </Row>
-      {isExpanded || vendorCount < MIN_COLLAPSED_VENDOR_COUNT ? (
-        <ResponseList summary={summary} />
-      ) : (
+      {isCollapsible && (
         <Button
           compact
           variant="secondary"
-          icon="chevron-down"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
           label={`${summary.responses.length} of ${vendorCount} answered`}
-          onPress={() => setIsExpanded(true)}
+          aria-expanded={isExpanded}
+          onPress={onToggle}
         />
       )}
+      {(isExpanded || !isCollapsible) && <ResponseList summary={summary} />}
     </Card>
   );
 }
@@ -98,6 +99,7 @@ function SummaryCard({summary}) {
 export default function TotalsScreen() {
   const {system} = useDevice();
   const {event, formatter} = useEvent();
+  const [expandedIds, setExpandedIds] = useState([]);
   const vendors = useEventSelector(selectVendors);
   const answers = useEventSelector(selectAnswers);
   const summaries = useEventSelector(selectQuestions)
@@ -118,7 +120,13 @@ export default function TotalsScreen() {
       </Header>
       <List
         data={summaries}
-        renderItem={({item}) => <SummaryCard summary={item} />}
+        renderItem={({item}) => (
+          <SummaryCard
+            summary={item}
+            isExpanded={expandedIds.includes(item.id)}
+            onToggle={() => setExpandedIds(toggleValue(expandedIds, item.id))}
+          />
+        )}
         ListEmptyComponent={
           <EmptyState
             icon="calculator-outline"
