@@ -7,9 +7,12 @@ import {useDispatch} from 'react-redux';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {synchronizeNow} from '../store/requestActions';
 import {sizes, spacing} from '../theme';
+import ListCell from './ListCell';
 
 /** With the default, FlashList hides a row that is inserted at index 0. */
 const DISABLED_POSITION_MAINTENANCE = {disabled: true};
+/** When `data` shrinks, a pooled cell can keep an index past its end, and FlashList then throws. */
+const RECYCLE_POOL_SIZE = 0;
 
 /** Returns the padding that lets content scroll clear of the tab bar and the home indicator. */
 function useContentPadding(edgeToEdge) {
@@ -53,7 +56,9 @@ export function List({header, edgeToEdge, ...props}) {
       keyExtractor={getItemId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}
+      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       contentContainerStyle={useContentPadding(edgeToEdge)}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       {...usePullToRefresh()}
