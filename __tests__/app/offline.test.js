@@ -5,6 +5,7 @@ import {
   VALID_EXPIRY,
   createAccount,
   createCoiRequest,
+  createEvent,
   createEventWithVendor,
   createMoment,
   createPdfFile,
@@ -92,6 +93,48 @@ test('an invitation says that it needs a connection', async () => {
   await phone.pressButtons('Send invitation');
 
   await phone.expectText('You’re offline. This needs a connection.');
+});
+
+describe('when every read fails after a write', () => {
+  function disconnectReads(phone) {
+    phone.proxy.filterRequest = chunk => (chunk.includes('GET /') ? 'disconnect' : 'forward');
+  }
+
+  async function acceptInvitation() {
+    const planner = await createEvent();
+    const account = await createAccount('Vera', 'vendor');
+    await planner.create('/members', {email: account.user.email, role: 'vendor'});
+    const phone = await launchApp(account);
+    disconnectReads(phone);
+    await phone.pressButtons('Accept');
+    return phone;
+  }
+
+  test('the accepted event opens', async () => {
+    const phone = await acceptInvitation();
+
+    expect(await phone.findByRole('heading', {name: EVENT_NAME})).toBeOnTheScreen();
+  });
+
+  test('the accepted invitation is no longer listed', async () => {
+    const phone = await acceptInvitation();
+
+    await phone.pressButtons(/^Back/);
+
+    await phone.expectText('Upcoming');
+    await phone.expectNoText('Invitations');
+  });
+
+  test('the duplicated event opens', async () => {
+    const phone = await openEventTab(await createEvent(), 'People');
+    await phone.pressButtons('Event actions', 'Duplicate event');
+    await phone.pickDateOrTime('New date', '2040-12-12');
+    disconnectReads(phone);
+
+    await phone.pressButtons('Duplicate');
+
+    await phone.expectText('Not downloaded yet');
+  });
 });
 
 describe('a queued upload', () => {

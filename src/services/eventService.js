@@ -13,7 +13,10 @@ export function updateEvent(http, {eventId, patch}) {
   return http.patch(`/events/${eventId}`, patch);
 }
 
-/** @param {{eventId: string, duplication: import('./apiTypes').EventDuplication}} parameters */
+/**
+ * @param {{eventId: string, duplication: import('./apiTypes').EventDuplication}} parameters
+ * @returns {Promise<import('./apiTypes').EventSummary>}
+ */
 export function duplicateEvent(http, {eventId, duplication}) {
   return http.post(`/events/${eventId}/duplicate`, duplication);
 }

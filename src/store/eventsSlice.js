@@ -7,6 +7,11 @@ export const eventsSlice = createSlice({
   name: 'events',
   initialState: {events: [], isLoaded: false, invitations: [], lastSyncedAt: null},
   reducers: {
+    addEvent(state, {payload: event}) {
+      if (!state.events.some(({id}) => id === event.id)) {
+        state.events.push(event);
+      }
+    },
     setInvitations(state, {payload: invitations}) {
       state.invitations = invitations;
     },
@@ -21,7 +26,7 @@ export const eventsSlice = createSlice({
     }),
 });
 
-export const {setInvitations, setLastSyncedAt} = eventsSlice.actions;
+export const {addEvent, setInvitations, setLastSyncedAt} = eventsSlice.actions;
 
 const OVERLAYS = {
   createEvent: (events, {event, role}) =>
@@ -38,7 +43,6 @@ const OVERLAYS = {
 };
 
 export const selectAreEventsLoaded = state => state.events.isLoaded;
-export const selectInvitations = state => state.events.invitations;
 export const selectLastSyncedAt = state => state.events.lastSyncedAt;
 export const selectConfirmedEvents = state => state.events.events;
 export const selectConfirmedEvent = (state, eventId) =>
@@ -47,6 +51,13 @@ export const selectConfirmedEvent = (state, eventId) =>
 export const selectEvents = createSelector(
   [selectConfirmedEvents, selectQueuedWrites],
   (events, writes) => applyQueuedWrites(events, writes, OVERLAYS),
+);
+
+/** Omits an invitation that was accepted after the invitations were fetched. */
+export const selectInvitations = createSelector(
+  [state => state.events.invitations, selectConfirmedEvents],
+  (invitations, events) =>
+    invitations.filter(({eventId}) => !events.some(({id}) => id === eventId)),
 );
 
 export const selectEvent = (state, eventId) =>

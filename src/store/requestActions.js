@@ -2,6 +2,7 @@
 import {fetchMessages} from '../services/messageService';
 import {previewImport} from '../services/timelineService';
 import {ApiError} from '../utils/errors';
+import {addEvent} from './eventsSlice';
 import {addMessagePage, selectCachedMessages} from './messagesSlice';
 import {selectIsOffline} from './runtimeSlice';
 
@@ -14,6 +15,15 @@ export function sendRequest(request, parameters = {}, resources = []) {
     const result = await request(connection.http, parameters);
     await connection.synchronizer.refreshInBackground(resources, parameters.eventId);
     return result;
+  };
+}
+
+/** Sends a `request` that responds with a new event, which is stored even if the refetch fails. */
+export function requestNewEvent(request, parameters) {
+  return async dispatch => {
+    const event = await dispatch(sendRequest(request, parameters, ['event', 'invitations']));
+    dispatch(addEvent(event));
+    return event;
   };
 }
 

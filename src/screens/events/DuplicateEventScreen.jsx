@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useDispatch} from 'react-redux';
 import {v7 as generateUuid} from 'uuid';
 import {object, string} from 'yup';
 import DateTimeField from '../../components/forms/DateTimeField';
@@ -6,8 +7,8 @@ import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
 import Notice from '../../components/Notice';
 import {useEvent} from '../../context/EventContext';
-import {useEventActions} from '../../hooks/useEventActions';
 import {duplicateEvent} from '../../services/eventService';
+import {requestNewEvent} from '../../store/requestActions';
 import {toInstant, toWallClock} from '../../utils/time';
 import {createTextSchema} from '../../utils/validation';
 import TimeZoneField from './TimeZoneField';
@@ -18,18 +19,15 @@ const schema = object({
 });
 
 export default function DuplicateEventScreen({navigation}) {
-  const {event} = useEvent();
-  const {sendRequest} = useEventActions();
+  const dispatch = useDispatch();
+  const {event, eventId} = useEvent();
   // One id per form, so that a retry after a lost response cannot create a second copy.
   const [id] = useState(() => generateUuid());
   const start = toWallClock(event.startsAt, event.timeZone);
 
   async function submitDuplication({name, date, timeZone}) {
-    await sendRequest(
-      duplicateEvent,
-      {duplication: {id, name, timeZone, startsAt: toInstant(date, start.time, timeZone)}},
-      ['event'],
-    );
+    const duplication = {id, name, timeZone, startsAt: toInstant(date, start.time, timeZone)};
+    await dispatch(requestNewEvent(duplicateEvent, {eventId, duplication}));
     navigation.reset({
       index: 1,
       routes: [{name: 'Events'}, {name: 'EventHome', params: {eventId: id}}],

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
 import {acceptInvitation} from '../../services/memberService';
-import {sendRequest} from '../../store/requestActions';
+import {requestNewEvent} from '../../store/requestActions';
 
 /** Returns a function that redeems an invite code and opens its event. */
 export function useJoinEvent() {
@@ -9,9 +9,7 @@ export function useJoinEvent() {
   const navigation = useNavigation();
 
   return async function joinEvent(code) {
-    const {id, role, compliance} = await dispatch(
-      sendRequest(acceptInvitation, {code}, ['event', 'invitations']),
-    );
+    const {id, role, compliance} = await dispatch(requestNewEvent(acceptInvitation, {code}));
     const mayOweDocuments =
       role === 'vendor' && compliance.approvedCount < compliance.requiredCount;
     const params = {eventId: id, screen: mayOweDocuments ? 'Documents' : 'Timeline'};
